@@ -1,0 +1,3 @@
+from rota.sockets.connection import EventHandler
+
+EVENT_HANDLERS: dict[str, EventHandler] = {}

@@ -1,0 +1,86 @@
+"""One-time sign-in codes sent by e-mail."""
+
+import asyncio
+import secrets
+from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
+
+from passlib.context import CryptContext
+from sqlalchemy import delete, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rota.auth.models import CodePurpose, SignInCode
+from rota.clock import get_now
+from rota.errors import UnauthorizedError
+from rota.mail.rendering import render_mail
+from rota.rate_limits.service import RateLimit, enforce_rate_limit
+from rota.resources import Resources
+from rota.users.models import Language
+
+CODE_LIFETIME_MINUTES = 10
+MAX_ATTEMPTS = 5
+ADDRESS_LIMIT = RateLimit("codes_per_address", 5, timedelta(minutes=15))
+DAILY_ADDRESS_LIMIT = RateLimit("daily_codes_per_address", 20, timedelta(days=1))
+CLIENT_IP_LIMIT = RateLimit("codes_per_client_ip", 600, timedelta(minutes=15))
+
+HASHER = CryptContext(
+    schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1
+)
+# Each hash allocates 19 MiB, so the pool size bounds the memory of a burst of sign-ins.
+HASH_POOL = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
+
+
+async def send_code(
+    resources: Resources, email: str, purpose: CodePurpose, language: Language, client_ip: str
+) -> None:
+    """E-mail a new code, which replaces the previous code of `email` and `purpose`."""
+    async with resources.session_factory.begin() as session:
+        await enforce_rate_limit(session, ADDRESS_LIMIT, email)
+        await enforce_rate_limit(session, DAILY_ADDRESS_LIMIT, email)
+        await enforce_rate_limit(session, CLIENT_IP_LIMIT, client_ip)
+
+    code = f"{secrets.randbelow(1_000_000):06d}"
+    values = {
+        "code_hash": await asyncio.wrap_future(HASH_POOL.submit(HASHER.hash, code)),
+        "attempt_count": 0,
+        "expires_at": get_now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+    }
+    async with resources.session_factory.begin() as session:
+        await session.execute(
+            insert(SignInCode)
+            .values(email=email, purpose=purpose, **values)
+            .on_conflict_do_update(index_elements=["email", "purpose"], set_=values)
+        )
+
+    context = {"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES}
+    await resources.integrations.mailer.send(render_mail(email, "sign_in_code", language, context))
+
+
+async def consume_code(session: AsyncSession, email: str, purpose: CodePurpose, code: str) -> None:
+    """Delete the stored code if it equals `code`, or raise. The caller commits the deletion."""
+    # The attempt is committed before hashing, so concurrent guesses cannot exceed MAX_ATTEMPTS.
+    code_hash = await session.scalar(
+        update(SignInCode)
+        .where(
+            SignInCode.email == email,
+            SignInCode.purpose == purpose,
+            SignInCode.expires_at > get_now(),
+            SignInCode.attempt_count < MAX_ATTEMPTS,
+        )
+        .values(attempt_count=SignInCode.attempt_count + 1)
+        .returning(SignInCode.code_hash)
+    )
+    await session.commit()
+    if code_hash is None:
+        raise UnauthorizedError("code_expired", "The code is expired, used or out of attempts.")
+    if not await asyncio.wrap_future(HASH_POOL.submit(HASHER.verify, code, code_hash)):
+        raise UnauthorizedError("code_incorrect", "The code does not match.")
+
+    deleted_email = await session.scalar(
+        delete(SignInCode)
+        .where(SignInCode.email == email, SignInCode.code_hash == code_hash)
+        .returning(SignInCode.email)
+    )
+    if deleted_email is None:
+        raise UnauthorizedError("code_expired", "The code was used by a concurrent request.")

@@ -1,0 +1,3 @@
+from rota.scheduler import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,12 @@
+from datetime import UTC, date, datetime
+from zoneinfo import ZoneInfo
+
+ATHENS = ZoneInfo("Europe/Athens")
+
+
+def get_now() -> datetime:
+    return datetime.now(UTC)
+
+
+def get_athens_date() -> date:
+    return datetime.now(ATHENS).date()
