@@ -1,0 +1,37 @@
+"""Loads the study field tables in `rota/data`."""
+
+import csv
+from functools import cache
+from pathlib import Path
+
+from rota.study_fields.schemas import LocalizedText, StudyField
+
+DATA_DIRECTORY = Path(__file__).parents[1] / "data"
+
+
+def read_table(file_name: str) -> list[dict[str, str]]:
+    with (DATA_DIRECTORY / file_name).open(encoding="utf-8", newline="") as file:
+        return list(csv.DictReader(file))
+
+
+def parse_localized_text(row: dict[str, str], column_prefix: str) -> LocalizedText:
+    return LocalizedText(el=row[f"{column_prefix}_el"], en=row[f"{column_prefix}_en"])
+
+
+@cache
+def load_study_fields() -> dict[str, StudyField]:
+    """Return the study fields by ISCED-F code."""
+    return {
+        row["isced_field"]: StudyField(
+            code=row["isced_field"],
+            name=parse_localized_text(row, "name"),
+            description=parse_localized_text(row, "description"),
+        )
+        for row in read_table("study_fields.csv")
+    }
+
+
+@cache
+def load_programme_fields() -> dict[str, str]:
+    """Return the ISCED-F code of each classified programme, by external id."""
+    return {row["external_id"]: row["isced_field"] for row in read_table("programme_fields.csv")}
