@@ -4,11 +4,11 @@ import asyncio
 import re
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from typing import Protocol
+from typing import Any, Protocol
 
 import httpx
 import jwt
-from pydantic import Field
+from pydantic import BaseModel, Field
 
 from rota.clock import get_now
 from rota.config import CommaSeparated, EnvironmentSettings
@@ -35,6 +35,10 @@ class GoogleIdentity:
 
 class IdentityVerifier(Protocol):
     async def verify(self, id_token: str) -> GoogleIdentity: ...
+
+
+class KeySetResponse(BaseModel):
+    keys: list[dict[str, Any]]
 
 
 class SigningKeyCache:
@@ -65,7 +69,7 @@ class SigningKeyCache:
         try:
             async with httpx.AsyncClient(timeout=REQUEST_TIMEOUT_SECONDS) as client:
                 response = (await client.get(self._jwks_url)).raise_for_status()
-            key_set = jwt.PyJWKSet.from_dict(response.json())
+            key_set = jwt.PyJWKSet(KeySetResponse.model_validate_json(response.content).keys)
         except (httpx.HTTPError, ValueError, jwt.PyJWTError):
             self._has_reload_failed = True
             self._next_reload_at = get_now() + FAILED_RELOAD_INTERVAL

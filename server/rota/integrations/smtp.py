@@ -16,6 +16,9 @@ from rota.errors import InvalidInputError, UnavailableError
 logger = logging.getLogger(__name__)
 
 TIMEOUT_SECONDS = 10
+MAILBOX_ERROR_CODES = {501, 550, 551, 553}
+# Enhanced status 5.7.x is a policy refusal such as "relay denied", which the operator can fix.
+POLICY_STATUS_PREFIX = "5.7."
 
 
 @dataclass(frozen=True)
@@ -40,7 +43,11 @@ def is_loopback_host(host: str) -> bool:
 
 def is_recipient_rejected(error: Exception, recipient: str) -> bool:
     if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
-        return all(refusal.code >= 500 for refusal in error.recipients)
+        return all(
+            refusal.code in MAILBOX_ERROR_CODES
+            and not refusal.message.startswith(POLICY_STATUS_PREFIX)
+            for refusal in error.recipients
+        )
     return isinstance(error, aiosmtplib.SMTPNotSupported) and not recipient.isascii()
 
 
@@ -52,6 +59,9 @@ class SmtpMailer:
         self._sender = sender
 
     async def send(self, mail: Mail) -> None:
+        if "=?" in mail.recipient:
+            # The header parser would decode the word, and so deliver to another address.
+            raise InvalidInputError("email_rejected", "The recipient contains a MIME encoded word.")
         host = str(self._url.host).strip("[]")
         use_tls = self._url.scheme == "smtps"
         try:
