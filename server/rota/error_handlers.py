@@ -10,6 +10,8 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from rota.errors import ApiError
 
@@ -38,7 +40,34 @@ def build_response(
     return JSONResponse({"code": code, "message": message}, status_code, headers)
 
 
+class JsonBodyLimitMiddleware:
+    """Starlette's body limit, with its plain-text 413 response replaced by `{code, message}`."""
+
+    def __init__(self, app: ASGIApp, max_body_size: int) -> None:
+        self._app = RequestBodyLimitMiddleware(app, max_body_size)
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_rejected = False
+
+        async def send_unless_rejected(message: Message) -> None:
+            nonlocal is_rejected
+            if message["type"] == "http.response.start":
+                is_rejected = message["status"] == 413
+            if not is_rejected:
+                await send(message)
+
+        await self._app(scope, receive, send_unless_rejected)
+        if is_rejected:
+            response = build_response(413, "body_too_large", "The body exceeds the route's limit.")
+            await response(scope, receive, send)
+
+
 def add_error_handlers(app: FastAPI) -> None:
+    if app.max_body_size is not None:
+        # FastAPI would enforce this limit outside all middleware, where no handler sees the 413.
+        app.add_middleware(JsonBodyLimitMiddleware, max_body_size=app.max_body_size)
+        app.max_body_size = None
+
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
         return build_response(error.status_code, error.code, error.message)
