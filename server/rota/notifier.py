@@ -72,4 +72,7 @@ class Notifier:
 
     def _dispatch_topic(self, topic: str) -> None:
         for callback in list(self._callbacks.get(topic, ())):
-            callback()
+            try:
+                callback()
+            except Exception:
+                logger.exception("A subscriber of topic %s failed.", topic)

@@ -41,8 +41,13 @@ async def send_code(
         await enforce_rate_limit(session, CLIENT_IP_LIMIT, client_ip)
 
     code = f"{secrets.randbelow(1_000_000):06d}"
+    code_hash = await asyncio.wrap_future(HASH_POOL.submit(HASHER.hash, code))
+    context = {"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES}
+    await resources.integrations.mailer.send(render_mail(email, "sign_in_code", language, context))
+
+    # The code is stored after delivery, so a failed delivery leaves the previous code valid.
     values = {
-        "code_hash": await asyncio.wrap_future(HASH_POOL.submit(HASHER.hash, code)),
+        "code_hash": code_hash,
         "attempt_count": 0,
         "expires_at": get_now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
     }
@@ -52,9 +57,6 @@ async def send_code(
             .values(email=email, purpose=purpose, **values)
             .on_conflict_do_update(index_elements=["email", "purpose"], set_=values)
         )
-
-    context = {"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES}
-    await resources.integrations.mailer.send(render_mail(email, "sign_in_code", language, context))
 
 
 async def consume_code(session: AsyncSession, email: str, purpose: CodePurpose, code: str) -> None:
