@@ -8,6 +8,7 @@ from typing import Literal, Protocol, Self
 from pydantic import Field, SecretStr, field_validator, model_validator
 
 from rota.config import CommaSeparated, EnvironmentSettings
+from rota.errors import UnavailableError
 from rota.schemas import ApiModel
 
 
@@ -66,3 +67,9 @@ class TurnProvider:
 def create_ice_provider() -> IceProvider | None:
     settings = TurnSettings()
     return TurnProvider(settings.turn_urls, settings.turn_secret) if settings.turn_secret else None
+
+
+def require_ice_provider(provider: IceProvider | None) -> IceProvider:
+    if provider is None:
+        raise UnavailableError("calls_unavailable", "TURN_URLS and TURN_SECRET are not set.")
+    return provider
