@@ -39,11 +39,19 @@ class Labour:
     shortage_index: Mapping[str, Shortage]
 
 
-def filter_current_rows(rows: Sequence[Any]) -> list[Any]:
-    """Return the rows of each source's latest year, in ascending order of year."""
-    sorted_rows = sorted(rows, key=lambda row: (row.source_year, row.source))
+def sort_by_year(rows: Sequence[Any]) -> list[Any]:
+    return sorted(rows, key=lambda row: (row.source_year, row.source))
+
+
+def build_imbalances(rows: Sequence[Any]) -> dict[str, Imbalance]:
+    """Use each source's latest year only: a code that it omits is no longer reported."""
+    sorted_rows = sort_by_year(rows)
     latest_years = {row.source: row.source_year for row in sorted_rows}
-    return [row for row in sorted_rows if row.source_year == latest_years[row.source]]
+    return {
+        row.isco_code: Imbalance(row.status, row.source_year, row.source)
+        for row in sorted_rows
+        if row.source_year == latest_years[row.source]
+    }
 
 
 def build_earnings(rows: Sequence[Any]) -> dict[str, Earnings]:
@@ -60,22 +68,19 @@ def build_earnings(rows: Sequence[Any]) -> dict[str, Earnings]:
             year=row.source_year,
             source=row.source,
         )
-        for row in filter_current_rows(median_rows)
+        for row in sort_by_year(median_rows)
     }
 
 
 def build_labour(
     earnings_rows: Sequence[Any], imbalance_rows: Sequence[Any], shortage_rows: Sequence[Any]
 ) -> Labour:
-    """Index the rows by ISCO code. Where two sources cover a code, the more recent one wins."""
+    """Index the rows by ISCO code. Where a code has several figures, the most recent wins."""
     return Labour(
         earnings=build_earnings(earnings_rows),
-        imbalances={
-            row.isco_code: Imbalance(row.status, row.source_year, row.source)
-            for row in filter_current_rows(imbalance_rows)
-        },
+        imbalances=build_imbalances(imbalance_rows),
         shortage_index={
             row.isco_code: Shortage(row.shortage_index, row.source_year, row.source)
-            for row in filter_current_rows(shortage_rows)
+            for row in sort_by_year(shortage_rows)
         },
     )

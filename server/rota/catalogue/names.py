@@ -1,10 +1,9 @@
 """Display names of institutions, and the extra terms by which a programme is searched."""
 
-import csv
 from dataclasses import dataclass
 from functools import cache, lru_cache
-from importlib.resources import files
 
+from rota.study_fields.tables import read_table
 from rota.text import fold_text
 
 LIST_SEPARATOR = "|"
@@ -15,11 +14,6 @@ class Institution:
     name: str
     short_name: str
     aliases: tuple[str, ...] = ()
-
-
-def read_data_table(file_name: str) -> list[dict[str, str]]:
-    text = (files("rota") / "data" / file_name).read_text(encoding="utf-8")
-    return list(csv.DictReader(text.splitlines()))
 
 
 def split_terms(cell: str) -> tuple[str, ...]:
@@ -38,7 +32,7 @@ def load_institutions() -> dict[str, Institution]:
         build_institution_key(spelling): Institution(
             row["name"], row["short_name"], split_terms(row["aliases"])
         )
-        for row in read_data_table("institutions.csv")
+        for row in read_table("institutions.csv")
         for spelling in (row["name"], row["short_name"], *split_terms(row["source_spellings"]))
     }
 
@@ -49,21 +43,40 @@ def resolve_institution(name: str) -> Institution:
     return load_institutions().get(build_institution_key(name), Institution(name, name))
 
 
+def is_known_institution(name: str) -> bool:
+    return build_institution_key(name) in load_institutions()
+
+
+@cache
+def load_cities() -> dict[str, str]:
+    cities = [row["phrase"] for row in read_table("aliases.csv") if row["column"] == "city"]
+    return {fold_text(city): city for city in cities}
+
+
+def find_city(name: str) -> str | None:
+    """Return the accented spelling of a known city."""
+    return load_cities().get(fold_text(name))
+
+
 @cache
 def load_alias_rules(column: str) -> list[tuple[str, tuple[str, ...]]]:
     return [
         (fold_text(row["phrase"]), split_terms(row["aliases"]))
-        for row in read_data_table("aliases.csv")
+        for row in read_table("aliases.csv")
         if row["column"] == column
     ]
 
 
-def list_aliases(column: str, value: str | None) -> list[str]:
-    """Return the aliases of each rule for `column` whose phrase starts at a word of `value`."""
-    padded_value = f" {fold_text(value or '')}"
-    return [
+@lru_cache(maxsize=2048)
+def list_aliases(column: str, value: str | None) -> tuple[str, ...]:
+    """Return the aliases of `value`, a programme's `name`, `city` or `type`.
+
+    A rule for `name` matches from the start of any word, and the others match the whole value.
+    """
+    folded_value = fold_text(value or "")
+    return tuple(
         alias
         for phrase, aliases in load_alias_rules(column)
-        if f" {phrase}" in padded_value
+        if phrase == folded_value or (column == "name" and f" {phrase}" in f" {folded_value}")
         for alias in aliases
-    ]
+    )

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from rota.catalogue.models import CutoffCategory, ProgrammeType, VocationalKind
 from rota.schemas import ApiModel
-from rota.study_fields.tables import StudyField
+from rota.study_fields.schemas import StudyField
 
 
 class Cutoff(ApiModel):
