@@ -13,6 +13,7 @@ IS_APPLICABLE_SYSTEM_DEADLINE = and_(
         and_(User.stage == Stage.LYCEUM, User.exam_year == Deadline.exam_year),
     ),
 )
+IS_APPLICABLE_DEADLINE = or_(IS_OWN_DEADLINE, IS_APPLICABLE_SYSTEM_DEADLINE)
 IS_DONE = exists().where(
     DeadlineCompletion.user_id == User.id, DeadlineCompletion.deadline_id == Deadline.id
 )

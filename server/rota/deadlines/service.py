@@ -3,13 +3,14 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, or_, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rota.clock import get_now
-from rota.deadlines.conditions import IS_APPLICABLE_SYSTEM_DEADLINE, IS_DONE, IS_OWN_DEADLINE
+from rota.deadlines.conditions import IS_APPLICABLE_DEADLINE, IS_DONE
 from rota.deadlines.models import Deadline, DeadlineCompletion
+from rota.deadlines.schedule import find_first_reminder_time
 from rota.deadlines.schemas import DeadlineInput, DeadlineItem
 from rota.errors import ConflictError, ForbiddenError, NotFoundError
 from rota.gamification.models import XpKind
@@ -24,7 +25,7 @@ IMMEDIATE_REMINDER_LIMIT = RateLimit("immediate_reminders_per_user", 100, timede
 
 SELECT_DEADLINES = (
     select(Deadline, IS_DONE)
-    .join(User, or_(IS_OWN_DEADLINE, IS_APPLICABLE_SYSTEM_DEADLINE))
+    .join(User, IS_APPLICABLE_DEADLINE)
     .where(User.id == bindparam("user_id"))
     .order_by(Deadline.due_at, Deadline.id)
 )
@@ -127,4 +128,7 @@ async def set_done(
         await award_xp(session, user_id, XpKind.DEADLINE_DONE, deadline_id)
     elif was_done and not is_done:
         await session.execute(DELETE_COMPLETION, {"user_id": user_id, "deadline_id": deadline_id})
+        if deadline.user_id is not None:
+            # Today's reminder may have been skipped while the deadline was done.
+            deadline.next_reminder_at = find_first_reminder_time(deadline.due_date, get_now())
     return build_item(deadline, is_done)

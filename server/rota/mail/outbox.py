@@ -31,18 +31,24 @@ def queue_mail(
     session.add(QueuedMail(user_id=user.id, **vars(mail)))
 
 
+async def attempt_send(mailer: Mailer, mail: Mail) -> bool:
+    """Return whether `mail` is finished: sent or permanently rejected."""
+    try:
+        await mailer.send(mail)
+    except UnavailableError:
+        return False
+    except InvalidInputError:
+        logger.warning("A mail is dropped: its recipient was rejected.")
+    return True
+
+
 async def attempt_delivery(mailer: Mailer, queued: QueuedMail) -> bool:
     """Return whether `queued` is finished: sent, permanently rejected or older than MAX_AGE."""
     if get_now() - queued.created_at > MAX_AGE:
         logger.error("Mail %s is dropped: it could not be sent within %s.", queued.id, MAX_AGE)
         return True
-    try:
-        await mailer.send(Mail(queued.recipient, queued.subject, queued.text, queued.html))
-    except UnavailableError:
-        return False
-    except InvalidInputError:
-        logger.warning("Mail %s is dropped: its recipient was rejected.", queued.id)
-    return True
+    mail = Mail(queued.recipient, queued.subject, queued.text, queued.html)
+    return await attempt_send(mailer, mail)
 
 
 async def send_queued_mails(resources: Resources) -> None:
