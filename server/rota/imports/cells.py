@@ -1,9 +1,15 @@
 """Parsers of cell text, as people type it and as Greek or English spreadsheets save it."""
 
 import re
+from collections.abc import Callable
+
+from pydantic import BeforeValidator
 
 from rota.text import fold_text
 
+LATIN_TO_GREEK = str.maketrans("ABEHIKMNOPTXYZ", "ΑΒΕΗΙΚΜΝΟΡΤΧΥΖ")
+# A word of Greek letters and Latin homoglyphs, with at least one Greek letter.
+GREEK_WORD_PATTERN = re.compile(r"\b[ABEHIKMNOPTXYZ]*[Ά-ώ][Ά-ώABEHIKMNOPTXYZ]*\b")
 UNIT_CHARACTERS = " €%"
 INTEGER_PATTERN = re.compile(r"(\d{1,3}(?:[.,' ]\d{3})+|\d+)(?:[.,]00?)?")
 DECIMAL_PATTERN = re.compile(r"\d+(?:[.,]\d+)?")
@@ -16,17 +22,27 @@ TRUE_WORDS = {fold_text(word) for word in ("true", "yes", "y", "1", "ναι", "�
 FALSE_WORDS = {fold_text(word) for word in ("false", "no", "n", "0", "όχι", "ψευδές", "ψευδής")}
 
 
+def parse_with(parse: Callable[[str], object]) -> BeforeValidator:
+    """Return a validator that applies `parse` to a cell, unless the cell is empty."""
+    return BeforeValidator(lambda text: None if text is None else parse(text))
+
+
+def replace_homoglyphs(text: str) -> str:
+    """Replace the Latin capitals inside Greek words, which would otherwise fail a search."""
+    return GREEK_WORD_PATTERN.sub(lambda word: word[0].translate(LATIN_TO_GREEK), text)
+
+
 def parse_integer(text: str) -> int:
     """Read 18775, 18.775, 18,775 and 18775,00 alike, since the value has no fraction."""
     match = INTEGER_PATTERN.fullmatch(text.strip(UNIT_CHARACTERS))
     if match is None:
-        raise ValueError("expected a whole number that is not negative")
+        raise ValueError("expected a whole number, without sign or exponent")
     return int(re.sub(r"\D", "", match[1]))
 
 
 def parse_decimal(text: str) -> float:
     if not DECIMAL_PATTERN.fullmatch(text):
-        raise ValueError("expected a number such as 12.39 or 12,39")
+        raise ValueError("expected a number such as 12.39 or 12,39, without sign or exponent")
     return float(text.replace(",", "."))
 
 

@@ -4,7 +4,7 @@ from collections import defaultdict
 
 from rota.imports.batch import Entry, ImportBatch
 from rota.imports.errors import ImportFileError, Location
-from rota.imports.rows import DeadlineRow, SubjectWeightRow
+from rota.imports.rows import CutoffRow, DeadlineRow, SubjectWeightRow
 
 # Special subjects add up to 40% to the 100% of the examined subjects.
 MIN_WEIGHT_TOTAL = 100
@@ -25,6 +25,15 @@ def validate_weight_totals(batch: ImportBatch) -> None:
             )
 
 
+def validate_cutoffs_have_scores(batch: ImportBatch) -> None:
+    """Refuse a file whose score column is empty, since it would erase the stored scores."""
+    entries = batch.list_entries(CutoffRow)
+    file_names = {entry.location.file_name for entry in entries if entry.row.score is not None}
+    for entry in entries:
+        if entry.location.file_name not in file_names:
+            raise ImportFileError(entry.location, "score is empty in every row of the file")
+
+
 def validate_unique_exam_starts(batch: ImportBatch) -> None:
     locations_by_year: dict[int | None, Location] = {}
     for entry in batch.list_entries(DeadlineRow):
@@ -39,5 +48,6 @@ def validate_unique_exam_starts(batch: ImportBatch) -> None:
 
 
 def validate_batch(batch: ImportBatch) -> None:
+    validate_cutoffs_have_scores(batch)
     validate_weight_totals(batch)
     validate_unique_exam_starts(batch)

@@ -5,13 +5,11 @@ import re
 from rota.catalogue.models import CutoffCategory
 from rota.catalogue.names import find_city
 from rota.imports.batch import ImportBatch
+from rota.imports.cells import LATIN_TO_GREEK
 from rota.imports.errors import ImportFileError, Location
 from rota.imports.rows import CutoffRow, WorkbookDepartmentRow
 from rota.imports.tables import HEADER_SEARCH_ROW_COUNT, Table, TableRow
 from rota.text import fold_text
-
-LATIN_TO_GREEK = str.maketrans("ABEHIKMNOPTXYZ", "ΑΒΕΗΙΚΜΝΟΡΤΧΥΖ")
-HOMOGLYPH_WORD = re.compile(r"\b[Α-ΫABEHIKMNOPTXYZ]+\b")
 
 CODE_COLUMN = "ΚΩΔΙΚΟΣ ΣΧΟΛΗΣ"
 INSTITUTION_COLUMN = "ΙΔΡΥΜΑ"
@@ -21,6 +19,8 @@ EXAM_FIELDS_COLUMN = "ΕΠΙΣΤΗΜΟΝΙΚΑ ΠΕΔΙΑ"
 SCORE_COLUMN = "ΒΑΘΜΟΣ ΤΕΛΕΥΤΑΙΟΥ ΜΟΡΙΑ"
 REQUIRED_COLUMNS = (CODE_COLUMN, INSTITUTION_COLUMN, NAME_COLUMN, SERIES_COLUMN, SCORE_COLUMN)
 
+# «ΚΑΙ» typed entirely in Latin letters.
+LATIN_AND = " KAI "
 GENERAL_SERIES = "ΓΕΝΙΚΗ ΣΕΙΡΑ"
 CATEGORIES_BY_SCHOOL_TYPE = {"ΓΕΛ": CutoffCategory.GEL_GENERAL, "ΕΠΑΛ": CutoffCategory.EPAL_GENERAL}
 # Any other word, such as ΕΣΠΕΡΙΝΑ or 10%, may denote another competition.
@@ -68,8 +68,7 @@ def index_columns(header: TableRow, subheader: TableRow) -> dict[str, int]:
 
 def split_city(workbook_name: str) -> tuple[str, str]:
     """Split «ΙΑΤΡΙΚΗΣ (ΑΘΗΝΑ)» into name and city. Other parentheses stay in the name."""
-    name = re.sub(r" ?\(Μετονομασία[^)]*\)", "", workbook_name)
-    name = HOMOGLYPH_WORD.sub(lambda word: word[0].translate(LATIN_TO_GREEK), name)
+    name = re.sub(r" ?\(Μετονομασία[^)]*\)", "", workbook_name).replace(LATIN_AND, " ΚΑΙ ")
     for match in re.finditer(r" ?\(([^)]*)\)", name):
         if city := find_city(normalize_label(match[1])):
             return name.replace(match[0], ""), city

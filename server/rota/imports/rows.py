@@ -6,9 +6,7 @@ from typing import Annotated, Any, ClassVar, Literal, Self
 from pydantic import (
     AfterValidator,
     BaseModel,
-    BeforeValidator,
     Field,
-    PlainValidator,
     model_validator,
 )
 
@@ -24,6 +22,7 @@ from rota.catalogue.subjects import Subject
 from rota.clock import ATHENS
 from rota.deadlines.system import SystemDeadlineRow
 from rota.imports import cells
+from rota.imports.cells import parse_with
 from rota.imports.dates import parse_date
 
 MIN_YEAR = 2000
@@ -32,20 +31,21 @@ MAX_YEAR = 2099
 FIRST_CUTOFF_YEAR = 2022
 MAX_CUTOFF_SCORE = 28_000
 
-AsInteger = BeforeValidator(cells.parse_integer)
-AsDecimal = BeforeValidator(cells.parse_decimal)
-AsIdentifier = BeforeValidator(cells.parse_identifier)
-AsIdentifiers = BeforeValidator(cells.parse_identifiers)
+AsInteger = parse_with(cells.parse_integer)
+AsDecimal = parse_with(cells.parse_decimal)
+AsIdentifier = parse_with(cells.parse_identifier)
+AsIdentifiers = parse_with(cells.parse_identifiers)
 
-Text = Annotated[str, Field(max_length=300)]
+Text = Annotated[str, Field(max_length=300), AfterValidator(cells.replace_homoglyphs)]
+LanguageName = Annotated[str, Field(pattern=r"^[a-z_]{1,30}$")]
 Year = Annotated[int, Field(ge=MIN_YEAR, le=MAX_YEAR), AsInteger]
 Amount = Annotated[int, Field(le=1_000_000), AsInteger]
-Boolean = Annotated[bool, BeforeValidator(cells.parse_boolean)]
+Boolean = Annotated[bool, parse_with(cells.parse_boolean)]
 Website = Annotated[str, Field(pattern=r"^https?://\S+$", max_length=500)]
 ExternalId = Annotated[str, Field(pattern=r"^[\w.-]+$", max_length=60), AfterValidator(str.lower)]
-MinistryCode = Annotated[str, BeforeValidator(cells.parse_ministry_code)]
-IscoCode = Annotated[str, Field(max_length=20), BeforeValidator(cells.parse_isco_code)]
-ExamFields = Annotated[list[int], BeforeValidator(cells.parse_exam_fields)]
+MinistryCode = Annotated[str, parse_with(cells.parse_ministry_code)]
+IscoCode = Annotated[str, Field(max_length=20), parse_with(cells.parse_isco_code)]
+ExamFields = Annotated[list[int], parse_with(cells.parse_exam_fields)]
 InstitutionName = Annotated[Text, AfterValidator(lambda name: resolve_institution(name).name)]
 
 
@@ -108,7 +108,7 @@ class MastersRow(ProgrammeRow):
     department: Text | None
     semester_count: Annotated[int, Field(ge=1, le=20), AsInteger] | None
     ects: Annotated[int, Field(ge=1, le=600), AsInteger] | None
-    languages: Annotated[list[Text], AsIdentifiers] | None
+    languages: Annotated[list[LanguageName], AsIdentifiers] | None
     study_modes: Annotated[list[Literal["in_person", "remotely"]], AsIdentifiers] | None
     has_tuition: Boolean | None
     tuition_min: Amount | None
@@ -165,7 +165,7 @@ class MinimumGradeRow(AdmissionRow):
     key_columns = ("ministry_code", "year", "subject")
 
     subject: Annotated[Literal[Subject, "average"], AsIdentifier]
-    minimum_grade: Annotated[float, Field(le=20), BeforeValidator(cells.parse_grade)]
+    minimum_grade: Annotated[float, Field(le=20), parse_with(cells.parse_grade)]
 
 
 class LabourRow(ImportRow):
@@ -205,7 +205,7 @@ class DeadlineRow(ImportRow):
     external_id: ExternalId
     title: Text
     title_en: Text | None
-    due_at: Annotated[datetime | date, PlainValidator(parse_date)]
+    due_at: Annotated[datetime | date, parse_with(parse_date)]
     exam_year: Year | None
     is_exam_start: Boolean | None
 
