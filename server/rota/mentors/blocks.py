@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, exists, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rota.bookings.lifecycle import lock_active_bookings, withdraw_student
@@ -22,11 +22,13 @@ SELECT_BLOCKS = (
     .order_by(Block.created_at.desc())
 )
 # Applicants are excluded, because a block would disclose their display name.
-SELECT_IS_BLOCKABLE = select(
-    exists().where(
+SELECT_BLOCKABLE_ID = (
+    select(Mentor.user_id)
+    .where(
         Mentor.user_id == bindparam("mentor_id"),
         Mentor.status.in_([MentorStatus.APPROVED, MentorStatus.SUSPENDED]),
     )
+    .with_for_update(read=True)
 )
 
 
@@ -38,8 +40,8 @@ async def list_blocks(session: AsyncSession, user_id: UUID) -> list[BlockItem]:
 async def block_mentor(session: AsyncSession, user_id: UUID, mentor_id: UUID) -> None:
     """Block the mentor, and end the user's booked calls with them."""
     await lock_user(session, user_id)
-    is_blockable = await session.scalar(SELECT_IS_BLOCKABLE, {"mentor_id": mentor_id})
-    if not is_blockable or mentor_id == user_id:
+    blockable_id = await session.scalar(SELECT_BLOCKABLE_ID, {"mentor_id": mentor_id})
+    if blockable_id is None or mentor_id == user_id:
         raise NotFoundError("mentor_not_found", f"{mentor_id} is not the id of another mentor.")
     blocked_ids = [block.mentor_id for block in await list_blocks(session, user_id)]
     if mentor_id in blocked_ids:
