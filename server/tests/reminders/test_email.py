@@ -1,6 +1,9 @@
 import pytest
+from pydantic import AnyUrl
 
+from dev.fakes.smtp_sink import run_smtp_sink
 from rota.errors import InvalidInputError, UnavailableError
+from rota.integrations.smtp import SmtpMailer
 
 
 @pytest.mark.parametrize("push_token", [None, "device-token"])
@@ -41,6 +44,18 @@ async def test_email_escapes_html_in_the_title(session, deadline, run_jobs_at, m
     await run_jobs_at(day=13)
 
     assert "&lt;b&gt;Αίτηση" in mailer.sent[0].html
+
+
+@pytest.mark.parametrize("title", ["a\r\nX-Extra: 1", "=?utf-8?q?a=0AX-Extra:_1?="])
+async def test_title_cannot_add_an_email_header(resources, session, deadline, run_jobs_at, title):
+    deadline.title = title
+    await session.commit()
+
+    with run_smtp_sink() as sink:
+        resources.integrations.mailer = SmtpMailer(AnyUrl(sink.url), resources.settings.mail_from)
+        await run_jobs_at(day=13)
+
+    assert "X-Extra" not in sink.messages[0]
 
 
 @pytest.mark.parametrize(
