@@ -4,9 +4,11 @@ import csv
 from functools import cache
 from pathlib import Path
 
-from rota.study_fields.schemas import LocalizedText, StudyField
+from rota.study_fields.schemas import Dimension, LocalizedText
+from rota.study_fields.schemas import StudyField as StudyField
 
 DATA_DIRECTORY = Path(__file__).parents[1] / "data"
+WEIGHT_SCALE = 1000
 
 
 def read_table(file_name: str) -> list[dict[str, str]]:
@@ -35,3 +37,14 @@ def load_study_fields() -> dict[str, StudyField]:
 def load_programme_fields() -> dict[str, str]:
     """Return the ISCED-F code of each classified programme, by external id."""
     return {row["external_id"]: row["isced_field"] for row in read_table("programme_fields.csv")}
+
+
+@cache
+def load_profiles() -> dict[str, dict[Dimension, int]]:
+    """Return each study field's weights in thousandths, so that scores have no rounding error."""
+    return {
+        row["isced_field"]: {
+            dimension: round(float(row[dimension]) * WEIGHT_SCALE) for dimension in Dimension
+        }
+        for row in read_table("study_field_profiles.csv")
+    }
