@@ -55,6 +55,7 @@ pre {
   background: var(--background);
   color: inherit;
   font-size: 13px;
+  white-space: pre-wrap;
 }
 progress {
   width: 100%;
