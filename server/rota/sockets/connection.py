@@ -56,7 +56,10 @@ class SocketConnection:
     async def start_task(self, namespace: str, operation: Coroutine[Any, Any, None]) -> None:
         """Replace the background task of `namespace`. It is cancelled when the socket closes."""
         await self.cancel_task(namespace)
-        self.tasks[namespace] = asyncio.create_task(self.report_errors(namespace, operation))
+        task = asyncio.create_task(self.report_errors(namespace, operation))
+        # A task that is cancelled before its first step never awaits `operation`.
+        task.add_done_callback(lambda _: operation.close())
+        self.tasks[namespace] = task
 
     async def cancel_task(self, namespace: str) -> None:
         if task := self.tasks.pop(namespace, None):

@@ -3,7 +3,6 @@
 import asyncio
 import time
 from collections import deque
-from contextlib import suppress
 from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
@@ -50,9 +49,11 @@ async def receive_frame(websocket: WebSocket) -> Frame | None:
 
 
 async def receive_auth_session_id(websocket: WebSocket, resources: Resources) -> UUID:
-    frame = None
-    with suppress(TimeoutError):
+    try:
         frame = await asyncio.wait_for(receive_frame(websocket), AUTH_TIMEOUT_SECONDS)
+    except TimeoutError as error:
+        # A slow network says nothing about the token, so the app must not sign the user out.
+        raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "auth_timeout") from error
     if frame is None or frame["type"] != "auth":
         raise UnauthorizedError("unauthorized", "The first frame must have type auth.")
     return decode_auth_session_id(resources.settings, str(frame.get("token")))

@@ -1,7 +1,10 @@
 import json
 
 import pytest
+from sqlalchemy import delete
 
+from rota.auth.models import AuthSession
+from rota.sockets import router
 from rota.sockets.router import CLOSE_UNAUTHORIZED, MAX_FRAME_BYTES, MAX_FRAMES_PER_WINDOW
 
 
@@ -48,3 +51,53 @@ async def test_socket_closes_above_the_frame_rate_limit(student, open_socket):
 
     await socket.wait_closed()
     assert socket.close_reason == "rate_limited"
+
+
+@pytest.mark.parametrize("event_type", router.EVENT_HANDLERS)
+async def test_event_before_authentication_closes_the_socket(anonymous, open_socket, event_type):
+    socket = await open_socket(anonymous)
+
+    await socket.send(json.dumps({"type": event_type}))
+
+    await socket.wait_closed()
+    assert socket.close_code == CLOSE_UNAUTHORIZED
+
+
+async def test_late_authentication_is_not_reported_as_unauthorized(
+    anonymous, open_socket, monkeypatch
+):
+    monkeypatch.setattr(router, "AUTH_TIMEOUT_SECONDS", 0)
+
+    socket = await open_socket(anonymous)
+
+    await socket.wait_closed()
+    assert (socket.close_code, socket.close_reason) == (1008, "auth_timeout")
+
+
+async def test_event_after_revocation_closes_the_socket(student, open_socket, session):
+    socket = await open_socket(student)
+    await session.execute(delete(AuthSession))
+    await session.commit()
+
+    await socket.send(json.dumps({"type": "advisor.send", "text": "Γεια"}))
+
+    await socket.wait_closed()
+    assert socket.close_code == CLOSE_UNAUTHORIZED
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_code"),
+    [(ConnectionRefusedError(), "database_unavailable"), (KeyError(), "internal_error")],
+)
+async def test_handler_exception_becomes_an_error_frame(
+    student, open_socket, monkeypatch, error, expected_code
+):
+    async def raise_error(connection, frame):
+        raise error
+
+    monkeypatch.setitem(router.EVENT_HANDLERS, "test.fail", raise_error)
+    socket = await open_socket(student)
+
+    await socket.send(json.dumps({"type": "test.fail"}))
+
+    assert json.loads(await socket.recv()) == {"type": "test.error", "code": expected_code}
