@@ -24,6 +24,8 @@ class Exchange(Base):
     reply: Mapped[str]
     programme_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     is_safety_reply: Mapped[bool] = mapped_column(default=False)
+    # Whether the reply may quote salaries, which the model must not see once the pass expires.
+    had_pass: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
 

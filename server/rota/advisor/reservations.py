@@ -8,8 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rota.advisor.models import Reservation
 from rota.clock import get_now
+from rota.entitlements.access import Access, get_access
 from rota.errors import ConflictError, ForbiddenError
 from rota.rate_limits.service import RateLimit, enforce_rate_limit
+from rota.users.service import lock_user
 
 EXPIRY_MARGIN = timedelta(seconds=30)
 ATTEMPT_LIMIT = RateLimit("advisor_attempts", max_requests=30, window=timedelta(minutes=15))
@@ -24,13 +26,12 @@ DELETE_RELEASED = delete(Reservation).where(
 
 
 async def reserve_message(
-    session: AsyncSession,
-    user_id: UUID,
-    reservation_id: UUID,
-    quota_left: int,
-    timeout_seconds: float,
-) -> None:
-    """Reserve one message. The caller must have locked the user before reading `quota_left`."""
+    session: AsyncSession, user_id: UUID, reservation_id: UUID, timeout_seconds: float
+) -> Access:
+    """Reserve one message for a stream of at most `timeout_seconds`; return the user's access."""
+    await lock_user(session, user_id)
+    access = await get_access(session, user_id)
+    quota_left = access.quota_left
     if quota_left <= 0:
         raise ForbiddenError("quota", "The user has no advisor messages left.")
     now = get_now()
@@ -41,6 +42,7 @@ async def reserve_message(
     await enforce_rate_limit(session, ATTEMPT_LIMIT, f"{user_id}:{quota_left}")
     expires_at = now + timedelta(seconds=timeout_seconds) + EXPIRY_MARGIN
     session.add(Reservation(id=reservation_id, user_id=user_id, expires_at=expires_at))
+    return access
 
 
 async def release_reservation(session: AsyncSession, user_id: UUID, reservation_id: UUID) -> None:

@@ -14,6 +14,8 @@ class Question(ApiModel):
 
     text: Annotated[str, constrain_text(1, MAX_QUESTION_LENGTH)]
     message_id: UUID = Field(default_factory=uuid4)
+    # The programme whose screen the question came from, since names are not unique.
+    programme_id: UUID | None = None
 
 
 class AdvisorMessage(ApiModel):

@@ -6,6 +6,7 @@ pair. English words go through the same rules, and so compare equal to themselve
 
 import re
 import unicodedata
+from functools import lru_cache
 
 from rota.text import fold_text
 
@@ -15,7 +16,8 @@ WORD = re.compile(r"[^\W_]+")
 INNER_PUNCTUATION = re.compile(
     r"(?<=\b[^\W\d])\.(?=[^\W\d]\b)|(?<=[a-zA-Z])['’](?=[a-zA-Z]{1,2}\b)"
 )
-ENDING = re.compile(r"[aeio]*[sn]?$")
+# The English -cs is kept, which distinguishes "logistics" from «λογιστική».
+ENDING = re.compile(r"[aeio]*(n|(?<!k)s)?$")
 GREEK_TO_LATIN = str.maketrans("αβγδεζηθικλμνξοπρστυφχψω", "avgdezi8iklmnxoprstufx4o")
 # Applied in order.
 SOUND_RULES = [
@@ -41,6 +43,7 @@ def split_words(text: str) -> list[str]:
     return WORD.findall(INNER_PUNCTUATION.sub("", unicodedata.normalize("NFC", text)))
 
 
+@lru_cache(maxsize=8192)
 def build_sound_key(word: str) -> str:
     if word.isdigit():
         return word
@@ -60,3 +63,11 @@ def strip_ending(key: str) -> str:
         if len(stem) >= MIN_STEM_LENGTH:
             return stem
     return key
+
+
+def toggle_adjective_suffix(stem: str) -> str:
+    """Add or remove -ικ-, which relates «Ιστορικό» to «Ιστορία» and «λογιστής» to «Λογιστική»."""
+    root = re.sub(r"(?<=t)k$|ik$", "", stem)
+    if root != stem and len(root) >= MIN_STEM_LENGTH:
+        return root
+    return build_sound_key(f"{stem}ik")
