@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useAccount } from '../../hooks/useAccount';
+import { useAssessments } from '../../hooks/useGrades';
+import { useLocale } from '../../hooks/useLocale';
+import { Banner, Card, ListCard, ListRow, Text } from '../common';
+import { AdmissionFigures } from './AdmissionFigures';
+import { AssessmentNotes } from './AssessmentNotes';
+import { MethodLink } from './MethodLink';
+
+export function AdmissionCard({ programme }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { stage } = useAccount();
+  const assessments = useAssessments();
+  const assessment = assessments.get(programme.id);
+
+  if (!programme.weights) return null;
+  if (assessments.size === 0) {
+    return (
+      stage === 'lyceum' && (
+        <ListCard>
+          <ListRow
+            icon="calculator-outline"
+            title={t('admission.cardTitle')}
+            subtitle={t('admission.invitation')}
+            onPress={() => navigation.navigate('Points')}
+          />
+        </ListCard>
+      )
+    );
+  }
+  if (!assessment) return <Banner tone="warning" message={t('admission.otherExamField')} />;
+
+  const weights = Object.entries(assessment.weights).map(
+    ([subject, weight]) => `${t(`subjects.${subject}`)} ${weight}%`,
+  );
+  return (
+    <Card title={t('admission.cardTitle')} gap="sm">
+      <AdmissionFigures programme={programme} assessment={assessment} />
+      <AssessmentNotes assessment={assessment} />
+      <Text variant="caption" color="muted">
+        {t('admission.weights', { year: programme.weights.year, weights: weights.join(', ') })}
+      </Text>
+      <MethodLink />
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import { pickTopMatches } from '../../domain/matches';
+import { useAccount } from '../../hooks/useAccount';
+import { useLocale } from '../../hooks/useLocale';
+import { useMatches } from '../../hooks/useMatches';
+import { Chip, ChipScroller } from '../common';
+
+const MATCH_QUESTION_KEYS = ['advisor.starters.about', 'advisor.starters.jobs'];
+
+export function StarterQuestions({ onAsk }) {
+  const { t, getProgrammeName } = useLocale();
+  const { stage } = useAccount();
+  const matches = pickTopMatches(useMatches(stage).data?.items ?? [], MATCH_QUESTION_KEYS.length);
+  const matchQuestions = matches.map(({ programme }, index) =>
+    t(MATCH_QUESTION_KEYS[index], {
+      name: [getProgrammeName(programme), programme.institutionShort].filter(Boolean).join(' '),
+    }),
+  );
+  return (
+    <ChipScroller>
+      {[t(`advisor.starters.${stage}`), ...matchQuestions].map((question) => (
+        <Chip key={question} label={question} onPress={() => onAsk(question)} />
+      ))}
+    </ChipScroller>
+  );
+}

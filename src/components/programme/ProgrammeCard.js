@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useLocale } from '../../hooks/useLocale';
+import { AdmissionFigures } from '../admission/AdmissionFigures';
+import { Card, Row, Stack, Text } from '../common';
+import { MatchReasons } from './MatchReasons';
+import { ScoreRing } from './ScoreRing';
+
+export function ProgrammeCard({ programme, match, assessment, children }) {
+  const { t, getProgrammeName, describeProvider } = useLocale();
+  const navigation = useNavigation();
+  const listYear = programme.vocational && t('programme.listYear', { year: programme.sourceYear });
+  return (
+    <Card
+      testID="programme-card"
+      gap="sm"
+      onPress={() => navigation.push('Programme', { programmeId: programme.id })}
+    >
+      <Row gap="md" align="flex-start">
+        <Stack grow>
+          <Text variant="label">{getProgrammeName(programme)}</Text>
+          <Text variant="caption" color="muted">
+            {[describeProvider(programme), listYear].filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+        {match && <ScoreRing score={match.score} />}
+      </Row>
+      {match && <MatchReasons reasons={match.reasons} />}
+      <AdmissionFigures programme={programme} assessment={assessment} />
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { SPACING } from '../../styles/theme';
+import { IconText, Touchable } from '../common';
+
+/** A figure's footnote, which opens the list of data sources. */
+export function SourceLink({ children }) {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      role="link"
+      style={{ justifyContent: 'center', marginVertical: -SPACING.xs }}
+      onPress={() => navigation.navigate('Sources')}
+    >
+      <IconText icon="information-circle-outline" iconColor="link" color="muted">
+        {children}
+      </IconText>
+    </Touchable>
+  );
+}

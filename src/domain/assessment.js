@@ -1,0 +1,80 @@
+import { computeAdmissionPoints, convertToHundredths } from './admissionPoints.js';
+import { getLatestCutoff } from './cutoffs.js';
+import { computeAverage, MAX_GRADE, resolveLanguageChoices } from './grades.js';
+import { classifyLikelihood, LIKELIHOODS } from './likelihood.js';
+
+function listFailedMinimums(programme, grades) {
+  return Object.entries(programme.minimumGrades?.bySubject ?? {})
+    .filter(([subject, minimum]) => grades[subject] < minimum)
+    .map(([subject, minimum]) => ({ subject, minimum, grade: grades[subject] }));
+}
+
+function assessProgramme(programme, weights, grades, margins) {
+  const points = computeAdmissionPoints(grades, weights);
+  const cutoff = getLatestCutoff(programme);
+  const failedMinimums = listFailedMinimums(programme, grades);
+  const missingSubjects = Object.keys(weights).filter((subject) => grades[subject] === undefined);
+
+  let status = 'unknown';
+  if (failedMinimums.length > 0) status = 'ineligible';
+  else if (missingSubjects.length > 0) status = 'incomplete';
+  else if (cutoff && margins) status = classifyLikelihood(points, cutoff.score, margins);
+
+  return { status, points, cutoff, failedMinimums, missingSubjects, grades, weights };
+}
+
+/**
+ * Assesses every department that admits from the grade sheet's exam field.
+ * Returns a map by programme id, which is empty until the field's four grades are entered.
+ */
+export function assessProgrammes(programmes, gradeSheet, margins) {
+  const assessments = new Map();
+  const average = computeAverage(gradeSheet);
+  if (average === null) return assessments;
+
+  const grades = { ...resolveLanguageChoices(gradeSheet.grades), average };
+  for (const programme of programmes) {
+    const weights = programme.weights?.byExamField[gradeSheet.examField];
+    if (weights)
+      assessments.set(programme.id, assessProgramme(programme, weights, grades, margins));
+  }
+  return assessments;
+}
+
+/** Returns the lowest grade, in steps of 0.1, that yields `points` when given to all `subjects`. */
+function solveGrade(subjects, { grades, weights }, points) {
+  let missingTenthsOfPoints = points * 10;
+  let solvedWeight = 0;
+  for (const [subject, weight] of Object.entries(weights)) {
+    if (subjects.includes(subject)) solvedWeight += weight;
+    else missingTenthsOfPoints -= convertToHundredths(grades[subject]) * weight;
+  }
+  return Math.ceil(missingTenthsOfPoints / (solvedWeight * 10)) / 10;
+}
+
+/**
+ * Finds what would reach the last cut-off: `{subject, grade}` for the subject that needs the
+ * smallest increase or, if no single subject suffices, `{subject: null, grade}` for all subjects.
+ * Returns null if the points already reach it, or if no grade does.
+ */
+export function findRequiredGrade(assessment) {
+  const { points, cutoff, grades, weights } = assessment;
+  if (points === null || !cutoff || points >= cutoff.score) return null;
+
+  const subjects = Object.keys(weights);
+  const getIncrease = ({ subject, grade }) => convertToHundredths(grade - grades[subject]);
+  const singleSubjectOptions = subjects
+    .map((subject) => ({ subject, grade: solveGrade([subject], assessment, cutoff.score) }))
+    .sort((first, second) => getIncrease(first) - getIncrease(second));
+  const uniformOption = { subject: null, grade: solveGrade(subjects, assessment, cutoff.score) };
+  return [...singleSubjectOptions, uniformOption].find(({ grade }) => grade <= MAX_GRADE) ?? null;
+}
+
+/** Sorts by the distance between the points and the cut-off; those with no likelihood come last. */
+export function sortByReach(programmes, assessments) {
+  const getDistance = ({ id }) => {
+    const { status, points, cutoff } = assessments.get(id);
+    return LIKELIHOODS.includes(status) ? Math.abs(points - cutoff.score) : Number.MAX_SAFE_INTEGER;
+  };
+  return [...programmes].sort((first, second) => getDistance(first) - getDistance(second));
+}

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import { getMatches } from '../api/matches';
+import { lockPaidMatches } from '../domain/matches';
+import { useAccount } from './useAccount';
+import { useApiQuery } from './useApi';
+import { useCatalogue } from './useCatalogue';
+import { useHasPassed } from './useNow';
+
+/** Queries the matches of `stage` that the user may see. Each item gains its `programme`. */
+export function useMatches(stage) {
+  const { hasResults } = useAccount();
+  const catalogue = useCatalogue().data;
+  const query = useApiQuery(['matches', stage], getMatches, { enabled: hasResults });
+  const hasPassExpired = useHasPassed(query.data?.expiry?.at);
+
+  const data = useMemo(() => {
+    if (!query.data || !catalogue) return undefined;
+    const matches = hasPassExpired ? lockPaidMatches(query.data) : query.data;
+    const items = matches.items
+      .map((item) => ({ ...item, programme: catalogue.programmesById.get(item.programmeId) }))
+      .filter(({ programme }) => programme);
+    return { ...matches, items };
+  }, [query.data, catalogue, hasPassExpired]);
+
+  return { ...query, data };
+}
+
+/** Returns the user's `match` with `programme` if it is visible, and whether a purchase hides it. */
+export function useMatch(programme) {
+  const { data } = useMatches(programme.type === 'masters' ? 'graduate' : 'lyceum');
+  const match = data?.items.find(({ programmeId }) => programmeId === programme.id);
+  return { match, isLocked: !match && programme.studyField !== null && data?.lockedCount > 0 };
+}

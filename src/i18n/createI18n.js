@@ -1,0 +1,21 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+
+import el from './el.json';
+import en from './en.json';
+
+export const LANGUAGES = ['el', 'en'];
+
+export function createI18n(language) {
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    fallbackLng: 'el',
+    initAsync: false,
+    resources: { el: { translation: el }, en: { translation: en } },
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}
