@@ -16,11 +16,18 @@ from scripts.profile_fitting import Evaluation, build_profile, evaluate_match_sc
 FOLD_COUNT = 5
 TARGETS = Evaluation(first_rate=6.3, top_five_rate=27, min_top_five_share=1, median_score_range=20)
 
-# Model-labelled. Without these constraints the fit gives implausible reasons, such as `people`
-# above `numbers` for engineers.
+# Model-labelled. Each tier of dimensions outweighs the next, and the last outweighs the unlisted
+# ones. An unconstrained fit gives implausible reasons: `people` above `numbers` for engineers.
 LEADING_DIMENSIONS = {
+    "0112": "people creative",
+    "0113": "people creative",
     "0222": "creative people science",
-    "0311": "business numbers science",
+    "0232": "creative people science",
+    "0311": "business numbers > science",
+    "0314": "people science creative",
+    "0412": "business numbers",
+    "0413": "business > people numbers",
+    "0531": "science practical",
     "0533": "science numbers practical",
     "0613": "numbers science practical",
     "0711": "practical science numbers",
@@ -29,6 +36,8 @@ LEADING_DIMENSIONS = {
     "0715": "practical science numbers",
     "0732": "practical science numbers",
     "0811": "practical science",
+    "0912": "science people practical",
+    "0913": "people science practical",
     "1014": "people practical",
     "1032": "people practical business",
 }
@@ -36,11 +45,13 @@ LEADING_DIMENSIONS = {
 # Model-labelled. O*NET's occupations for these study fields differ from what their Greek programmes
 # teach, so they take the mean rating of the listed fields.
 ONET_SOURCE_FIELDS = {
+    "0322": "0322 0222",  # Closer to the humanities than to clerical work.
+    "0415": "0415 0923",  # Service to people as well as clerical work.
     "0612": "0612 0613 0714",  # Network engineering, not web design.
     "0721": "0721 0512 0531",  # Food science, not food factory work.
     "0722": "0722 0531 0533",  # Materials science, not machine operation.
     "0724": "0724 0532",  # Mining engineering, not extraction work.
-    "0731": "0731 0212 0213 0732",  # Architecture with drawing exams and structural design.
+    "0731": "0731 0213 0712",  # An engineering degree with entrance exams in drawing.
     "0821": "0821 0511 0811",  # Forest science, not logging.
     "0831": "0831 0511 0811",  # Fish biology, not fishing.
     "0914": "0914 0912",  # Biomedical science as well as technicians' training.
@@ -70,19 +81,22 @@ def load_onet_profiles(path: Path) -> dict[str, np.ndarray]:
     return profiles
 
 
-def mark_leading_dimensions(code: str) -> list[bool]:
-    return [dimension in LEADING_DIMENSIONS.get(code, "").split() for dimension in Dimension]
+def parse_dimension_tiers(code: str) -> list[int]:
+    """Return the tier index of each dimension, where tier 0 has the largest weights."""
+    tiers = LEADING_DIMENSIONS.get(code, "").split(">")
+    indexes = {name: index for index, tier in enumerate(tiers) for name in tier.split()}
+    return [indexes.get(dimension, len(tiers)) for dimension in Dimension]
 
 
 def cross_validate(
-    scores: np.ndarray, labels: np.ndarray, priors: np.ndarray, is_leading: np.ndarray
+    scores: np.ndarray, labels: np.ndarray, priors: np.ndarray, tiers: np.ndarray
 ) -> Evaluation:
     """Score every respondent with profiles that were fitted without that respondent's fold."""
     folds = np.random.default_rng(seed=1).integers(FOLD_COUNT, size=len(labels))
     match_scores = np.empty((len(labels), len(priors)))
     for fold in range(FOLD_COUNT):
         is_held_out = folds == fold
-        profiles = fit_profiles(scores[~is_held_out], labels[~is_held_out], priors, is_leading)
+        profiles = fit_profiles(scores[~is_held_out], labels[~is_held_out], priors, tiers)
         match_scores[is_held_out] = 100 * scores[is_held_out] @ profiles.T
     return evaluate_match_scores(match_scores, labels)
 
@@ -118,11 +132,11 @@ def calibrate_profiles(
     own_codes, scores = read_dimension_table(reference_directory / "interest_responses.csv.gz")
     codes, labels = np.unique(own_codes, return_inverse=True)
     priors = np.array([profiles[code] for code in codes])
-    is_leading = np.array([mark_leading_dimensions(code) for code in codes])
+    tiers = np.array([parse_dimension_tiers(code) for code in codes])
 
     print(f"Cross-validation on {len(labels)} respondents of {len(codes)} study fields")
-    check_targets(cross_validate(scores, labels, priors, is_leading))
-    profiles.update(zip(codes, fit_profiles(scores, labels, priors, is_leading), strict=True))
+    check_targets(cross_validate(scores, labels, priors, tiers))
+    profiles.update(zip(codes, fit_profiles(scores, labels, priors, tiers), strict=True))
     print_leading_weights(profiles)
     write_profiles(profiles, DATA_DIRECTORY / "study_field_profiles.csv")
 

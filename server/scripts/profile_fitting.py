@@ -10,9 +10,10 @@ from scipy.special import softmax
 CONCENTRATION = 0.28
 SCORE_SHARPNESS = 20
 PRIOR_PENALTY = 2.5
-CONCENTRATION_PENALTY = 120
+CONCENTRATION_PENALTY = 80
 ORDER_PENALTY = 100
-ORDER_MARGIN = 0.02
+ORDER_MARGIN = 0.1
+TOLERANCE = 1e-6
 TOP_RANK_COUNT = 5
 
 
@@ -33,17 +34,17 @@ def build_profile(ratings: np.ndarray) -> np.ndarray:
 
 
 def fit_profiles(
-    scores: np.ndarray, labels: np.ndarray, priors: np.ndarray, is_leading: np.ndarray
+    scores: np.ndarray, labels: np.ndarray, priors: np.ndarray, tiers: np.ndarray
 ) -> np.ndarray:
     """Return profiles near `priors` that rank each respondent's own study field high.
 
     `scores` has a row per respondent, and `labels` holds that respondent's row index in `priors`.
-    In each profile, the dimensions marked in `is_leading` must outweigh the others.
+    In each profile, a dimension must outweigh those with a higher index in `tiers`.
     """
     # Every study field counts equally, whatever its number of respondents.
     sample_weights = 1 / np.bincount(labels)[labels]
     is_own_field = np.eye(len(priors), dtype=bool)[labels]
-    must_outweigh = is_leading[:, :, None] & ~is_leading[:, None, :]
+    must_outweigh = tiers[:, :, None] < tiers[:, None, :]
 
     def compute_loss_and_gradient(logits: np.ndarray) -> tuple[float, np.ndarray]:
         profiles = softmax(logits.reshape(priors.shape), axis=1)
@@ -68,7 +69,9 @@ def fit_profiles(
         return loss, logit_gradient.ravel()
 
     initial_logits = np.log(priors).ravel()
-    result = minimize(compute_loss_and_gradient, initial_logits, jac=True, method="L-BFGS-B")
+    result = minimize(
+        compute_loss_and_gradient, initial_logits, jac=True, method="L-BFGS-B", tol=TOLERANCE
+    )
     return softmax(result.x.reshape(priors.shape), axis=1)
 
 
