@@ -16,6 +16,8 @@ PUBLIC_OPERATIONS = {
     ("POST", "/auth/code"),
     ("POST", "/auth/verify"),
     ("POST", "/auth/google"),
+    # Authenticated by the signature of its payload.
+    ("POST", "/entitlements/app-store-notifications"),
 }
 
 

@@ -145,3 +145,17 @@ async def test_a_bio_that_is_a_path_is_not_served_as_a_file(staff, applicant, se
     await session.commit()
 
     assert (await staff.get(f"/mentor/{applicant.user.id}/bio/download/")).is_client_error
+
+
+@pytest.mark.parametrize(
+    ("decision", "expected_text"), [("approve", "Suspend mentor"), ("reject", REASON)]
+)
+async def test_the_page_of_a_decided_application_offers_no_decision(
+    staff, applicant, decision, expected_text
+):
+    await submit_decision(staff, applicant, decision)
+
+    page = (await staff.get(f"/mentor/details/{applicant.user.id}")).text
+
+    assert expected_text in page
+    assert "/mentor/approve/" not in page

@@ -83,3 +83,19 @@ async def test_search_matches_every_word_without_case_or_accents(staff, programm
     page = (await staff.get("/programme/list", params={"search": term})).text
 
     assert (str(programme.id) in page) is expected
+
+
+async def test_saving_the_same_study_field_is_not_logged(staff, programme, get_last_entry):
+    await set_study_field(staff, programme, "")
+
+    assert (await get_last_entry()).action == "signed_in"
+
+
+async def test_the_list_is_paginated(staff, programme, session):
+    await create_programme(session, external_id="9001", name="Second")
+    await session.commit()
+
+    page = (await staff.get("/programme/list?pageSize=1&page=2")).text
+
+    assert "Second" in page
+    assert "2 to 2 of 2" in page

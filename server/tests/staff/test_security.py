@@ -3,6 +3,7 @@
 import re
 from uuid import uuid4
 
+import httpx
 import pytest
 from starlette.routing import Route
 
@@ -134,3 +135,18 @@ async def test_a_second_app_in_the_process_does_not_rebind_the_views(staff, reso
     create_app(settings, Integrations(mailer=RecordingMailer()))
 
     assert (await staff.get("/mentor/list")).status_code == 200
+
+
+async def test_a_server_error_gets_a_page_without_its_cause(app, staff, monkeypatch):
+    def raise_error():
+        raise ValueError("confidential")
+
+    monkeypatch.setattr("rota.staff.views.deadlines.get_now", raise_error)
+    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
+
+    response = await httpx.AsyncClient(transport=transport, cookies=staff.cookies).get(
+        staff.base_url
+    )
+
+    assert "Something went wrong on the server." in response.text
+    assert "confidential" not in response.text
