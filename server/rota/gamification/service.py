@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,6 +18,16 @@ XP_PER_LEVEL = 200
 STREAK_DAYS_BY_BADGE = {BadgeCode.STREAK_7: 7, BadgeCode.STREAK_30: 30}
 COMPARER_COMPARISON_COUNT = 3
 
+INSERT_XP_EVENT = insert(XpEvent).on_conflict_do_nothing().returning(XpEvent.kind)
+ADD_XP = (
+    update(User)
+    .where(User.id == bindparam("user_id"))
+    .values(xp=User.xp + bindparam("amount"))
+    .execution_options(synchronize_session=False)
+)
+INSERT_BADGE = insert(Badge).on_conflict_do_nothing()
+SELECT_BADGES = select(Badge).where(Badge.user_id == bindparam("user_id")).order_by(Badge.earned_at)
+
 
 def compute_level(xp: int) -> int:
     return xp // XP_PER_LEVEL + 1
@@ -25,27 +35,17 @@ def compute_level(xp: int) -> int:
 
 async def award_xp(session: AsyncSession, user_id: UUID, kind: XpKind, action_id: object) -> None:
     """Add the XP of `kind`, once per `action_id`."""
-    inserted_kind = await session.scalar(
-        insert(XpEvent)
-        .values(user_id=user_id, kind=kind, action_id=str(action_id))
-        .on_conflict_do_nothing()
-        .returning(XpEvent.kind)
-    )
-    if inserted_kind is not None:
-        await session.execute(
-            update(User).where(User.id == user_id).values(xp=User.xp + XP_BY_KIND[kind])
-        )
+    event = {"user_id": user_id, "kind": kind, "action_id": str(action_id)}
+    if await session.scalar(INSERT_XP_EVENT, event) is not None:
+        await session.execute(ADD_XP, {"user_id": user_id, "amount": XP_BY_KIND[kind]})
 
 
 async def award_badge(session: AsyncSession, user_id: UUID, code: BadgeCode) -> None:
-    await session.execute(insert(Badge).values(user_id=user_id, code=code).on_conflict_do_nothing())
+    await session.execute(INSERT_BADGE, {"user_id": user_id, "code": code})
 
 
 async def list_badges(session: AsyncSession, user_id: UUID) -> Sequence[Badge]:
-    badges = await session.scalars(
-        select(Badge).where(Badge.user_id == user_id).order_by(Badge.earned_at)
-    )
-    return badges.all()
+    return (await session.scalars(SELECT_BADGES, {"user_id": user_id})).all()
 
 
 async def record_activity(session: AsyncSession, user_id: UUID) -> None:

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from hashlib import sha256
 
-from sqlalchemy import case, delete
+from sqlalchemy import bindparam, case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,6 +12,21 @@ from rota.clock import get_now
 from rota.errors import RateLimitError
 from rota.rate_limits.models import RateLimitCounter
 from rota.resources import Resources
+
+IS_ACTIVE = RateLimitCounter.expires_at > bindparam("now")
+WINDOW_END = bindparam("window_end", type_=RateLimitCounter.expires_at.type)
+INCREMENT_COUNTER = (
+    insert(RateLimitCounter)
+    .values(key_digest=bindparam("digest"), request_count=1, expires_at=WINDOW_END)
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.key_digest],
+        set_={
+            "request_count": case((IS_ACTIVE, RateLimitCounter.request_count + 1), else_=1),
+            "expires_at": case((IS_ACTIVE, RateLimitCounter.expires_at), else_=WINDOW_END),
+        },
+    )
+    .returning(RateLimitCounter.request_count)
+)
 
 
 @dataclass(frozen=True)
@@ -24,24 +39,9 @@ class RateLimit:
 async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, subject: object) -> None:
     """Count one request of `subject`. The count takes effect when `session` commits."""
     now = get_now()
-    is_active = RateLimitCounter.expires_at > now
+    key_digest = sha256(f"{limit.name}:{subject}".encode()).hexdigest()
     result = await session.execute(
-        insert(RateLimitCounter)
-        .values(
-            key_digest=sha256(f"{limit.name}:{subject}".encode()).hexdigest(),
-            request_count=1,
-            expires_at=now + limit.window,
-        )
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key_digest],
-            set_={
-                "request_count": case((is_active, RateLimitCounter.request_count + 1), else_=1),
-                "expires_at": case(
-                    (is_active, RateLimitCounter.expires_at), else_=now + limit.window
-                ),
-            },
-        )
-        .returning(RateLimitCounter.request_count)
+        INCREMENT_COUNTER, {"digest": key_digest, "now": now, "window_end": now + limit.window}
     )
     if result.scalar_one() > limit.max_requests:
         raise RateLimitError(
