@@ -25,6 +25,7 @@ LEADING_DIMENSIONS = {
     "0232": "creative people science",
     "0311": "business numbers > science",
     "0314": "people science creative",
+    "0411": "numbers business science",
     "0412": "business numbers",
     "0413": "business > people numbers",
     "0531": "science practical",
