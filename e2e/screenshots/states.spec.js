@@ -1,0 +1,50 @@
+import { test } from './fixtures';
+
+/** For each screen that loads data: the request that it needs, and how to open it from Home. */
+const SCREENS = {
+  home: { url: '**/matches?*', open: async () => {} },
+  results: { url: '**/matches?*', open: (app) => app.getButton(app.t('home.seeAll')).click() },
+  explore: { url: '**/catalogue', open: (app) => app.openTab('Explore') },
+  calendar: { url: '**/deadlines', open: (app) => app.openTab('Calendar') },
+  advisor: { url: '**/advisor/messages', open: (app) => app.openAdvisor() },
+  profile: { url: '**/entitlements', open: (app) => app.openTab('Profile') },
+  points: { url: '**/grades', open: (app) => app.enterGrades({}) },
+  shortlist: { url: '**/shortlist', open: (app) => app.getRow(app.t('shortlist.title')).click() },
+  programme: { url: '**/careers', open: (app) => app.openProgramme('0333') },
+  booking: {
+    url: '**/mentors',
+    async open(app) {
+      await app.openProgramme('0333');
+      await app.getButton(app.t('booking.title')).click();
+    },
+  },
+};
+
+for (const [name, { url, open }] of Object.entries(SCREENS)) {
+  test(`${name} while loading, failing and offline`, async ({ app, page, capture, t }) => {
+    let releaseRequests;
+    const released = new Promise((resolve) => (releaseRequests = resolve));
+    await page.route(url, (route) =>
+      released.then(() => route.fulfill({ status: 503, json: { code: 'database_unavailable' } })),
+    );
+    await app.signInAs('pass_holder');
+    await open(app);
+    const skeleton = app.getByRole('progressbar', t('common.loading')).first();
+    await skeleton.scrollIntoViewIfNeeded();
+    await capture(`state-${name}-loading`, skeleton);
+
+    releaseRequests();
+    const retryButton = app.getButton(t('common.retry'));
+    await retryButton.scrollIntoViewIfNeeded();
+    await capture(`state-${name}-error`, retryButton);
+
+    await page.unrouteAll({ behavior: 'wait' });
+    await retryButton.click();
+    await retryButton.or(skeleton).waitFor({ state: 'hidden' });
+    await app.setOffline(true);
+    const offlineText =
+      name === 'advisor' ? t('advisor.offline') : t('state.lastUpdated', { time: '' });
+    await app.getText(offlineText).scrollIntoViewIfNeeded();
+    await capture(`state-${name}-offline`, app.getText(offlineText));
+  });
+}

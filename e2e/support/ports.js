@@ -1,0 +1,1 @@
+module.exports = { PREVIEW_PORT: 8100, API_PORT: 8101, SECOND_API_PORT: 8102 };
