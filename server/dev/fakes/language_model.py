@@ -14,6 +14,7 @@ from rota.text import fold_text
 MAX_LISTED_ITEMS = 3
 MATCHES_TOPIC = re.compile(r"ταιριαζ|προτειν|tairiaz|\b(suits?|fits?|match|recommend)")
 DEADLINES_TOPIC = re.compile(r"προθεσμ|prothesm|deadline|\b(ποτε|pote|when)\b")
+OPTIONS_TOPIC = re.compile(r"^(που|pou|where)\b|σχολεσ|sxoles|programmes")
 CAREERS_TOPIC = re.compile(r"δουλει|επαγγελμ|μισθ|doulei|misth|job|career|salar|\bpay")
 TEXTS = {
     "el": {
@@ -62,7 +63,8 @@ TEXTS = {
 
 
 def format_title(programme: Facts) -> str:
-    location = ", ".join(programme[key] for key in ("institution", "city") if key in programme)
+    parts = (programme.get(key, "") for key in ("institution", "city"))
+    location = ", ".join(part for part in parts if part not in programme["name"])
     return f"{programme['name']} ({location})" if location else programme["name"]
 
 
@@ -83,6 +85,8 @@ class ReplyComposer:
     def _compose_body(self, question: str) -> str:
         named = self._facts["named_programmes"]
         programmes = named or self._facts["previous_programmes"]
+        if not named and OPTIONS_TOPIC.search(question):
+            programmes = self._facts["related_programmes"] or programmes
         if not named and MATCHES_TOPIC.search(question):
             return self._describe_matches()
         if not named and DEADLINES_TOPIC.search(question):

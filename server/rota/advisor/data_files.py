@@ -1,8 +1,8 @@
-from importlib.resources import files
+from rota.study_fields.tables import DATA_DIRECTORY
 
 
 def read_data_file(file_name: str) -> str:
-    return (files("rota") / "data" / "advisor" / file_name).read_text(encoding="utf-8")
+    return (DATA_DIRECTORY / "advisor" / file_name).read_text(encoding="utf-8")
 
 
 def read_data_lines(file_name: str) -> list[str]:

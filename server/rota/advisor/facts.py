@@ -69,7 +69,15 @@ def describe_programme(programme: CatalogueProgramme, match_score: int | None) -
     cutoffs: dict[str, dict[int, int]] = {}
     for cutoff in programme.cutoffs:
         cutoffs.setdefault(cutoff.category, {})[cutoff.year] = cutoff.score
-    fields = {"name_en", "duration_years", "exam_fields", "admission_note", "masters", "vocational"}
+    fields = {
+        "name_en",
+        "duration_years",
+        "exam_fields",
+        "admission_note",
+        "minimum_grades",
+        "masters",
+        "vocational",
+    }
     return drop_unknown_values(
         {
             **identify_programme(programme),
@@ -99,7 +107,7 @@ def describe_details(
 ) -> Facts:
     """Return the facts that are added to `describe_programme` while the prompt has room."""
     careers = get_careers(catalogue, programme).items[:MAX_CAREERS] if has_pass else []
-    fields = {"minimum_grades", "weights", "website"}
+    fields = {"weights", "website"}
     return drop_unknown_values(
         {
             **programme.model_dump(include=fields, by_alias=False),

@@ -71,13 +71,19 @@ async def load_grounding(
     )
 
 
-def is_mentioned(programme: CatalogueProgramme, line: str) -> bool:
-    """Return whether `line` has the latest cut-off of `programme`, or its name and institution."""
-    cutoff = programme.get_latest_cutoff()
-    if cutoff and str(cutoff.score) in re.findall(r"\d+", THOUSANDS_SEPARATOR.sub("", line)):
-        return True
-    stems = set(list_stems(f"{programme.name} {programme.institution_short or ''}"))
-    return bool(stems) and stems.issubset(list_stems(line))
+def filter_mentioned(programmes: list[CatalogueProgramme], reply: str) -> list[CatalogueProgramme]:
+    """Keep those whose latest cut-off is in `reply`, or whose name and institution share a line."""
+    numbers = set(re.findall(r"\d+", THOUSANDS_SEPARATOR.sub("", reply)))
+    stems_by_line = [set(list_stems(line)) for line in reply.splitlines()]
+
+    def is_mentioned(programme: CatalogueProgramme) -> bool:
+        cutoff = programme.get_latest_cutoff()
+        if cutoff and str(cutoff.score) in numbers:
+            return True
+        stems = set(list_stems(f"{programme.name} {programme.institution_short or ''}"))
+        return bool(stems) and any(stems <= line_stems for line_stems in stems_by_line)
+
+    return [programme for programme in programmes if is_mentioned(programme)]
 
 
 def select_card_ids(grounding: Grounding, reply: str) -> list[UUID]:
@@ -85,9 +91,5 @@ def select_card_ids(grounding: Grounding, reply: str) -> list[UUID]:
     retrieval = grounding.retrieval
     programmes_by_id = grounding.catalogue.programmes_by_id
     matched = [programmes_by_id[match.programme_id] for match in grounding.top_matches]
-    mentioned = [
-        programme
-        for programme in retrieval.previous + retrieval.related + matched
-        if any(is_mentioned(programme, line) for line in reply.splitlines())
-    ]
+    mentioned = filter_mentioned(retrieval.previous + retrieval.related + matched, reply)
     return list(dict.fromkeys(item.id for item in retrieval.named + mentioned))[:MAX_CARDS]

@@ -23,6 +23,7 @@ from rota.users.models import User
 MAX_PROMPT_LENGTH = 12_000
 MAX_HISTORY_LENGTH = 2_000
 MAX_HISTORY_MESSAGE_LENGTH = 600
+MAX_DETAILED_PROGRAMMES = 3
 MIN_REDACTED_NAME_LENGTH = 3
 FACTS_HEADING = "\nFACTS:\n"
 INSTRUCTIONS = read_data_file("instructions.txt").format(safety_marker=SAFETY_MARKER)
@@ -83,13 +84,13 @@ class LengthBudget:
 def fit_programmes(
     grounding: Grounding, programmes: list[CatalogueProgramme], budget: LengthBudget
 ) -> list[Facts]:
-    """Describe as many of `programmes` as fit, and then add as many of their details as fit."""
+    """Describe as many of `programmes` as fit, and then add the details of the first ones."""
     described = []
     for programme in programmes:
         facts = describe_programme(programme, grounding.match_scores.get(programme.id))
         if budget.try_consume(facts):
             described.append((programme, facts))
-    for programme, facts in described:
+    for programme, facts in described[:MAX_DETAILED_PROGRAMMES]:
         details = describe_details(
             grounding.catalogue, programme, grounding.user.language, grounding.has_pass
         )
