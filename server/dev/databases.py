@@ -1,18 +1,22 @@
 """Creates named databases on the PostgreSQL server at DATABASE_URL."""
 
+import asyncio
 import os
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
+from pathlib import Path
 from urllib.parse import urlsplit
 from uuid import uuid4
 
 import asyncpg
+from alembic import command
+from alembic.config import Config
 
-import rota.app  # noqa: F401
 from rota.config import DatabaseSettings
-from rota.database import CONNECT_TIMEOUT_SECONDS, Base, create_engine
+from rota.database import CONNECT_TIMEOUT_SECONDS
 
 DEFAULT_SERVER_URL = "postgresql://localhost"
+ALEMBIC_INI_PATH = Path(__file__).parents[1] / "alembic.ini"
 
 
 def build_database_url(database_name: str) -> str:
@@ -31,12 +35,15 @@ async def execute_on_server(statement: str) -> None:
         await connection.close()
 
 
+def build_alembic_config(database_url: str) -> Config:
+    return Config(
+        ALEMBIC_INI_PATH, attributes={"settings": DatabaseSettings(database_url=database_url)}
+    )
+
+
 async def migrate_database(database_url: str) -> None:
-    engine = create_engine(DatabaseSettings(database_url=database_url))
-    async with engine.begin() as connection:
-        await connection.exec_driver_sql("CREATE EXTENSION IF NOT EXISTS btree_gist")
-        await connection.run_sync(Base.metadata.create_all)
-    await engine.dispose()
+    # migrations/env.py starts its own event loop.
+    await asyncio.to_thread(command.upgrade, build_alembic_config(database_url), "head")
 
 
 async def prepare_database(database_name: str) -> str:
