@@ -12,7 +12,9 @@ from rota.integrations.language_model import ChatMessage, TextCallback
 from rota.text import fold_text
 
 MAX_LISTED_ITEMS = 3
-MATCHES_TOPIC = re.compile(r"ταιριαζ|προτειν|tairiaz|\b(suits?|fits?|match|recommend)")
+MATCHES_TOPIC = re.compile(
+    r"ταιριαζ|προτειν|μετα το πτυχιο|tairiaz|after my degree|\b(suits?|fits?|match|recommend)"
+)
 DEADLINES_TOPIC = re.compile(r"προθεσμ|prothesm|deadline|\b(ποτε|pote|when)\b")
 OPTIONS_TOPIC = re.compile(r"^(που|pou|where)\b|σχολεσ|sxoles|programmes")
 CAREERS_TOPIC = re.compile(r"δουλει|επαγγελμ|μισθ|doulei|misth|job|career|salar|\bpay")
