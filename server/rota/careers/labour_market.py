@@ -7,9 +7,11 @@ from rota.careers.tables import load_isco_group_names
 from rota.catalogue.labour import Labour
 from rota.catalogue.models import ImbalanceStatus
 
-# The shortage index runs from 1 to 4. The thresholds divide that range into thirds.
-MIN_HIGH_SHORTAGE_INDEX = 3
-MAX_LOW_SHORTAGE_INDEX = 2
+# A demand score uses the scale of the shortage index, 1 to 4. The middle third is medium demand.
+NEUTRAL_DEMAND_SCORE = 2.5
+MIN_MEDIUM_DEMAND_SCORE = 2
+MAX_MEDIUM_DEMAND_SCORE = 3
+DEMAND_OFFSET_BY_STATUS = {ImbalanceStatus.SHORTAGE: 1, ImbalanceStatus.SURPLUS: -1}
 
 
 def find_longest_prefix(isco_code: str, figures: Mapping[str, object]) -> str | None:
@@ -31,28 +33,22 @@ def find_pay(labour: Labour, isco_code: str) -> Pay | None:
     )
 
 
-def score_shortage_index(index: float) -> int:
-    if index >= MIN_HIGH_SHORTAGE_INDEX:
-        return 1
-    return -1 if index <= MAX_LOW_SHORTAGE_INDEX else 0
-
-
-def get_demand_level(demand_score: int) -> DemandLevel:
-    if demand_score > 0:
+def get_demand_level(demand_score: float) -> DemandLevel:
+    if demand_score > MAX_MEDIUM_DEMAND_SCORE:
         return DemandLevel.HIGH
-    return DemandLevel.LOW if demand_score < 0 else DemandLevel.MEDIUM
+    return DemandLevel.LOW if demand_score < MIN_MEDIUM_DEMAND_SCORE else DemandLevel.MEDIUM
 
 
 def derive_demand(labour: Labour, isco_code: str) -> Demand | None:
-    """Add +1, 0 or -1 for each source that covers `isco_code`. The sum's sign is the level."""
-    demand_score = 0
+    """Offset the shortage index by the reported imbalance. Return None if neither exists."""
+    demand_score = NEUTRAL_DEMAND_SCORE
     sources = []
-    if group_code := find_longest_prefix(isco_code, labour.imbalances):
-        imbalance = labour.imbalances[group_code]
-        demand_score += 1 if imbalance.status == ImbalanceStatus.SHORTAGE else -1
-        sources.append(DemandSource(name=imbalance.source, year=imbalance.year))
     if group_code := find_longest_prefix(isco_code, labour.shortage_index):
         shortage = labour.shortage_index[group_code]
-        demand_score += score_shortage_index(shortage.index)
+        demand_score = shortage.index
         sources.append(DemandSource(name=shortage.source, year=shortage.year))
+    if group_code := find_longest_prefix(isco_code, labour.imbalances):
+        imbalance = labour.imbalances[group_code]
+        demand_score += DEMAND_OFFSET_BY_STATUS[imbalance.status]
+        sources.append(DemandSource(name=imbalance.source, year=imbalance.year))
     return Demand(level=get_demand_level(demand_score), sources=sources) if sources else None

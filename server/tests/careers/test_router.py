@@ -71,7 +71,7 @@ async def test_career_has_title_pay_and_demand(programme, pass_holder):
         },
         "demand": {
             "level": "medium",
-            "sources": [{"name": "EURES", "year": 2024}, {"name": "Cedefop", "year": 2026}],
+            "sources": [{"name": "Cedefop", "year": 2026}, {"name": "EURES", "year": 2024}],
         },
     }
 
