@@ -11,7 +11,13 @@ import typer
 
 from rota.study_fields.schemas import Dimension
 from rota.study_fields.tables import DATA_DIRECTORY, load_study_fields
-from scripts.profile_fitting import Evaluation, build_profile, evaluate_match_scores, fit_profiles
+from scripts.profile_fitting import (
+    Evaluation,
+    build_profile,
+    compute_min_top_five_share,
+    evaluate_match_scores,
+    fit_profiles,
+)
 
 FOLD_COUNT = 5
 TARGETS = Evaluation(first_rate=6.3, top_five_rate=27, min_top_five_share=1, median_score_range=20)
@@ -138,6 +144,8 @@ def calibrate_profiles(
     print(f"Cross-validation on {len(labels)} respondents of {len(codes)} study fields")
     check_targets(cross_validate(scores, labels, priors, tiers))
     profiles.update(zip(codes, fit_profiles(scores, labels, priors, tiers), strict=True))
+    share = compute_min_top_five_share(scores @ np.array(list(profiles.values())).T)
+    print(f"min_top_five_share among all {len(profiles)} study fields, not held out: {share:.2f}")
     print_leading_weights(profiles)
     write_profiles(profiles, DATA_DIRECTORY / "study_field_profiles.csv")
 

@@ -8,7 +8,8 @@ from scipy.special import softmax
 
 # The sum of squared weights: 1/6 for a flat profile, 1 for a profile of one dimension.
 CONCENTRATION = 0.28
-SCORE_SHARPNESS = 20
+# The inverse temperature that converts scores (0 to 1) to probabilities of study fields.
+SOFTMAX_SCALE = 20
 PRIOR_PENALTY = 2.5
 CONCENTRATION_PENALTY = 80
 ORDER_PENALTY = 100
@@ -43,15 +44,15 @@ def fit_profiles(
     """
     # Every study field counts equally, whatever its number of respondents.
     sample_weights = 1 / np.bincount(labels)[labels]
-    is_own_field = np.eye(len(priors), dtype=bool)[labels]
+    is_label = np.eye(len(priors), dtype=bool)[labels]
     must_outweigh = tiers[:, :, None] < tiers[:, None, :]
 
     def compute_loss_and_gradient(logits: np.ndarray) -> tuple[float, np.ndarray]:
         profiles = softmax(logits.reshape(priors.shape), axis=1)
 
-        probabilities = softmax(SCORE_SHARPNESS * scores @ profiles.T, axis=1)
-        loss = -sample_weights @ np.log(probabilities[is_own_field])
-        gradient = SCORE_SHARPNESS * ((probabilities - is_own_field).T * sample_weights) @ scores
+        probabilities = softmax(SOFTMAX_SCALE * scores @ profiles.T, axis=1)
+        loss = -sample_weights @ np.log(probabilities[is_label])
+        gradient = SOFTMAX_SCALE * ((probabilities - is_label).T * sample_weights) @ scores
 
         loss += PRIOR_PENALTY * np.sum((profiles - priors) ** 2)
         gradient += 2 * PRIOR_PENALTY * (profiles - priors)
@@ -75,19 +76,28 @@ def fit_profiles(
     return softmax(result.x.reshape(priors.shape), axis=1)
 
 
+def rank_top_study_fields(match_scores: np.ndarray) -> np.ndarray:
+    return np.argsort(-match_scores, axis=1, kind="stable")[:, :TOP_RANK_COUNT]
+
+
+def compute_min_top_five_share(match_scores: np.ndarray) -> float:
+    """Return the percentage of respondents whose top five holds the least suggested study field."""
+    respondent_count, study_field_count = match_scores.shape
+    counts = np.bincount(rank_top_study_fields(match_scores).ravel(), minlength=study_field_count)
+    return 100 * float(counts.min()) / respondent_count
+
+
 def evaluate_match_scores(match_scores: np.ndarray, labels: np.ndarray) -> Evaluation:
     """`match_scores` has a row per respondent and a column per study field, from 0 to 100."""
-    top_fields = np.argsort(-match_scores, axis=1, kind="stable")[:, :TOP_RANK_COUNT]
-    is_own_field = top_fields == labels[:, None]
+    is_label = rank_top_study_fields(match_scores) == labels[:, None]
     respondent_counts = np.bincount(labels)
-    top_counts = np.bincount(top_fields.ravel(), minlength=match_scores.shape[1])
 
     def compute_mean_rate(is_hit: np.ndarray) -> float:
         return 100 * float(np.mean(np.bincount(labels, weights=is_hit) / respondent_counts))
 
     return Evaluation(
-        first_rate=compute_mean_rate(is_own_field[:, 0]),
-        top_five_rate=compute_mean_rate(is_own_field.any(axis=1)),
-        min_top_five_share=100 * float(top_counts.min()) / len(labels),
+        first_rate=compute_mean_rate(is_label[:, 0]),
+        top_five_rate=compute_mean_rate(is_label.any(axis=1)),
+        min_top_five_share=compute_min_top_five_share(match_scores),
         median_score_range=float(np.median(np.ptp(match_scores, axis=1))),
     )

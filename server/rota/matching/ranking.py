@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import lru_cache
+from operator import attrgetter
 from statistics import fmean
 
 from rota.catalogue.models import ProgrammeType
@@ -75,7 +76,7 @@ def rank_candidates(
     """Sort by exact score, those inside `exam_field` first. Both sorts are stable."""
     candidates = index_candidates(catalogue)[stage, exam_field if stage == Stage.LYCEUM else None]
     ranking = sorted(candidates, key=lambda item: -scores[item.study_field].exact_score)
-    ranking.sort(key=lambda item: not item.is_in_exam_field)
+    ranking.sort(key=attrgetter("is_in_exam_field"), reverse=True)
     return ranking
 
 
