@@ -25,13 +25,15 @@ from rota.notifier import Notifier
 from rota.questionnaire.router import router as questionnaire_router
 from rota.resources import Resources
 from rota.reviews.router import router as reviews_router
-from rota.scheduler import Job, create_scheduler
+from rota.scheduler import Job, run_scheduler
 from rota.schemas import ErrorResponse
 from rota.shortlist.router import router as shortlist_router
 from rota.sockets.router import router as sockets_router
 from rota.staff.console import mount_staff_console
 
 MAX_BODY_BYTES = 64 * 1024
+# Without it, a database host that stops answering would hold every pooled connection and job.
+STATEMENT_TIMEOUT_SECONDS = 120
 ROUTERS = (
     health_router,
     catalogue_router,
@@ -54,7 +56,7 @@ ROUTERS = (
 def create_app(
     settings: Settings, integrations: Integrations, jobs: Iterable[Job] = ALL_JOBS
 ) -> FastAPI:
-    engine = create_engine(settings)
+    engine = create_engine(settings, STATEMENT_TIMEOUT_SECONDS)
     resources = Resources(
         settings=settings,
         integrations=integrations,
@@ -66,10 +68,8 @@ def create_app(
     @asynccontextmanager
     async def run_background_tasks(_: FastAPI) -> AsyncIterator[None]:
         listener = asyncio.create_task(resources.notifier.listen_forever())
-        scheduler = create_scheduler(resources, jobs)
-        scheduler.start()
-        yield
-        scheduler.shutdown()
+        async with run_scheduler(resources, jobs):
+            yield
         listener.cancel()
         await asyncio.wait([listener])
         await engine.dispose()

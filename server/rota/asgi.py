@@ -1,8 +1,13 @@
 """The production entry point: `uvicorn rota.asgi:app`."""
 
+import logging
+
 from rota.app import create_app
 from rota.config import Settings
 from rota.integrations.container import create_integrations
+
+# At INFO, httpx logs the URLs of Google Play requests, which hold purchase tokens.
+logging.basicConfig(level=logging.WARNING, format="%(asctime)s %(levelname)s %(name)s %(message)s")
 
 settings = Settings()
 app = create_app(settings, create_integrations(settings))

@@ -1,7 +1,8 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+import asyncpg
+from sqlalchemy import DateTime, Enum, ExceptionContext, MetaData, Text, event, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -40,15 +41,30 @@ class Base(DeclarativeBase):
     )
 
 
-def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+def remove_error_detail(context: ExceptionContext) -> None:
+    """Keep row values out of logs: PostgreSQL quotes them in the detail of a violation."""
+    driver_error = context.original_exception.__cause__
+    if isinstance(driver_error, asyncpg.IntegrityConstraintViolationError):
+        driver_error.detail = None
+
+
+def create_engine(
+    settings: DatabaseSettings, statement_timeout_seconds: float | None = None
+) -> AsyncEngine:
     # asyncpg parses the DSN itself, so libpq parameters such as sslmode keep their meaning.
-    return create_async_engine(
+    engine = create_async_engine(
         make_url("postgresql+asyncpg://"),
-        connect_args={"dsn": str(settings.database_url), "timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "dsn": str(settings.database_url),
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": statement_timeout_seconds,
+        },
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "handle_error", remove_error_detail)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -5,6 +5,7 @@ from sqlalchemy import text
 
 from dev.fakes.mailer import RecordingMailer
 from rota.app import MAX_BODY_BYTES, create_app
+from rota.database import create_engine
 from rota.error_handlers import add_error_handlers
 from rota.integrations.container import Integrations
 
@@ -88,6 +89,19 @@ async def test_a_terminated_connection_is_an_outage(session):
         await session.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
 
     assert_error(await call_endpoint(terminate_own_connection), 503, "database_unavailable")
+
+
+async def test_a_statement_timeout_is_an_outage(base_settings):
+    engine = create_engine(base_settings, statement_timeout_seconds=0.2)
+
+    async def exceed_timeout():
+        async with engine.connect() as connection:
+            await connection.execute(text("SELECT pg_sleep(30)"))
+
+    response = await call_endpoint(exceed_timeout)
+    await engine.dispose()
+
+    assert_error(response, 503, "database_unavailable")
 
 
 async def test_a_failed_statement_is_an_internal_error(session):

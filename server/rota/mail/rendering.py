@@ -28,6 +28,11 @@ ENVIRONMENT = Environment(
 ENVIRONMENT.filters["athens_time"] = format_athens_time
 
 
+def sanitize_subject(subject: str) -> str:
+    # "=?" starts an RFC 2047 encoded word, which can decode to a line break.
+    return " ".join(subject.split()).replace("=?", "= ?")
+
+
 def render_mail(
     recipient: str, template_name: str, language: Language, context: Mapping[str, object]
 ) -> Mail:
@@ -37,4 +42,4 @@ def render_mail(
     html = ENVIRONMENT.get_template("layout.html").render(
         language=language, paragraphs=text.split("\n\n"), highlight=vars(module).get("highlight")
     )
-    return Mail(recipient, " ".join(vars(module)["subject"].split()), text, html)
+    return Mail(recipient, sanitize_subject(vars(module)["subject"]), text, html)

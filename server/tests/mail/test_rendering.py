@@ -1,5 +1,6 @@
 from datetime import UTC, datetime
 
+from rota.clock import get_now
 from rota.mail.rendering import ENVIRONMENT, format_athens_time, render_mail
 from rota.users.models import Language
 
@@ -20,6 +21,14 @@ def test_markup_in_a_value_is_escaped_only_in_the_html_part():
 
     assert "<b>1</b>" in mail.text
     assert "&lt;b&gt;1&lt;/b&gt;" in mail.html
+
+
+def test_a_subject_holds_no_line_break_or_encoded_word():
+    context = {"title": "a\r\n=?utf-8?q?=0A?=", "relative_day": "Today", "due_at": get_now()}
+
+    mail = render_mail("pupil@example.com", "deadline_reminder", Language.ENGLISH, context)
+
+    assert "a = ?utf-8?q?=0A?=" in mail.subject
 
 
 def test_times_are_formatted_in_athens_time():
