@@ -15,13 +15,13 @@ def find_free_port() -> int:
 
 
 @asynccontextmanager
-async def serve_app(app: ASGIApp) -> AsyncIterator[str]:
+async def serve_app(app: ASGIApp, port: int = 0) -> AsyncIterator[str]:
     """Yield the base URL of `app`. The app's lifespan is not run."""
     config = uvicorn.Config(
         app, ws="websockets-sansio", lifespan="off", log_config=None, timeout_graceful_shutdown=1
     )
     server = uvicorn.Server(config)
-    with socket.create_server(("127.0.0.1", 0)) as listener:
+    with socket.create_server(("127.0.0.1", port)) as listener:
         task = asyncio.create_task(server.serve([listener]))
         try:
             yield f"http://127.0.0.1:{listener.getsockname()[1]}"

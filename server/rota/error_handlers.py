@@ -26,12 +26,18 @@ CONNECTION_ERRORS = (
     asyncpg.TooManyConnectionsError,
 )
 
+# A concurrent transaction, such as an account deletion, removed or locked a row of this one.
+CONFLICT_ERRORS = (asyncpg.ForeignKeyViolationError, asyncpg.DeadlockDetectedError)
+
+
+def get_driver_error(error: Exception) -> BaseException | None:
+    return error.orig.__cause__ if isinstance(error, exc.DBAPIError) and error.orig else error
+
 
 def is_database_outage(error: Exception) -> bool:
-    if isinstance(error, exc.DBAPIError):
-        driver_error = error.orig and error.orig.__cause__
-        return error.connection_invalidated or isinstance(driver_error, CONNECTION_ERRORS)
-    return isinstance(error, CONNECTION_ERRORS)
+    if isinstance(error, exc.DBAPIError) and error.connection_invalidated:
+        return True
+    return isinstance(get_driver_error(error), CONNECTION_ERRORS)
 
 
 def build_response(
@@ -84,6 +90,9 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_response(422, "invalid_input", f"{location}: {first_error['msg']}")
 
     async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
+        if isinstance(driver_error := get_driver_error(error), CONFLICT_ERRORS):
+            logger.warning("A write lost a race: %r", driver_error)
+            return build_response(409, "write_conflict", "A concurrent write prevented this one.")
         if not is_database_outage(error):
             raise error
         logger.error("The database is unreachable: %r", error)

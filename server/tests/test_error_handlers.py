@@ -104,6 +104,14 @@ async def test_a_statement_timeout_is_an_outage(base_settings):
     assert_error(response, 503, "database_unavailable")
 
 
+@pytest.mark.parametrize("condition", ["foreign_key_violation", "deadlock_detected"])
+async def test_a_lost_race_is_a_conflict(session, condition):
+    async def raise_condition():
+        await session.execute(text(f"DO $$ BEGIN RAISE {condition}; END $$"))
+
+    assert_error(await call_endpoint(raise_condition), 409, "write_conflict")
+
+
 async def test_a_failed_statement_is_an_internal_error(session):
     async def divide_by_zero():
         await session.execute(text("SELECT 1 / 0"))
