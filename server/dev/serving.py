@@ -22,6 +22,8 @@ async def serve_app(app: ASGIApp, port: int = 0) -> AsyncIterator[str]:
     )
     server = uvicorn.Server(config)
     with socket.create_server(("127.0.0.1", port)) as listener:
+        # asyncio leaves Nagle's algorithm on for this socket, which delays a response by 40 ms.
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         task = asyncio.create_task(server.serve([listener]))
         try:
             yield f"http://127.0.0.1:{listener.getsockname()[1]}"
