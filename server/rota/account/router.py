@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from rota.account import service
+from rota.account import export, service
 from rota.account.schemas import Account, AccountUpdate
 from rota.auth.dependencies import CurrentUser
 from rota.gamification import service as gamification
@@ -43,7 +43,7 @@ async def delete_account(
 async def export_account(
     user: CurrentUser, session: DatabaseSession
 ) -> dict[str, list[dict[str, Any]]]:
-    return await service.export_account(session, user)
+    return await export.export_user_rows(session, user.id)
 
 
 @router.post("/activity")

@@ -1,13 +1,10 @@
-"""Reads, updates, exports and deletes an account across all domains."""
+"""Reads, updates and deletes an account across all domains."""
 
-from typing import Any
-
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rota.account.schemas import Account, AccountUpdate, EarnedBadge, UserFields
 from rota.auth.models import SignInCode
-from rota.database import Base
 from rota.errors import InvalidInputError
 from rota.gamification.service import XP_PER_LEVEL, compute_level, list_badges
 from rota.mentors.account_deletion import release_mentoring
@@ -48,23 +45,6 @@ async def update_account(session: AsyncSession, user: User, changes: AccountUpda
         raise InvalidInputError(
             "invalid_input", f"schoolYear must be at most {LYCEUM_YEAR_COUNT} for stage lyceum."
         )
-
-
-async def export_account(session: AsyncSession, user: User) -> dict[str, list[dict[str, Any]]]:
-    """Return the user's rows of every table that has an owner column, keyed by table name."""
-    owner_columns = [User.__table__.c.id] + [
-        column
-        for table in Base.metadata.tables.values()
-        for column in table.columns
-        if column.info.get("is_owner")
-    ]
-    rows_by_table = {}
-    for owner_column in owner_columns:
-        table = owner_column.table
-        columns = [column for column in table.columns if not column.info.get("is_secret")]
-        result = await session.execute(select(*columns).where(owner_column == user.id))
-        rows_by_table[table.name] = [dict(row) for row in result.mappings()]
-    return rows_by_table
 
 
 async def delete_account(session: AsyncSession, resources: Resources, user: User) -> None:
