@@ -1,6 +1,8 @@
 """Verifies the JWS format in which the App Store signs transactions and notifications."""
 
+from dataclasses import dataclass
 from datetime import datetime
+from functools import lru_cache
 from typing import TypeVar
 
 import jwt
@@ -40,27 +42,40 @@ def has_extension(certificate: x509.Certificate, oid: x509.ObjectIdentifier) -> 
     return any(extension.oid == oid for extension in certificate.extensions)
 
 
-def verify_chain(header: SignatureHeader, root: x509.Certificate, signed_at: datetime) -> jwt.Key:
-    """Return the leaf's key if the chain in `header` led to `root` at `signed_at`."""
-    leaf, intermediate = (x509.load_der_x509_certificate(der) for der in header.x5c[:2])
+@dataclass(frozen=True)
+class VerifiedChain:
+    leaf_key: jwt.Key
+    # The period in which all three certificates are valid.
+    valid_from: datetime
+    valid_until: datetime
+
+
+# The App Store signs every payload with one of a few chains. A failure is not cached.
+@lru_cache(maxsize=16)
+def verify_chain(leaf_der: bytes, intermediate_der: bytes, root: x509.Certificate) -> VerifiedChain:
+    """Raise unless the leaf leads through the intermediate to `root`."""
+    leaf, intermediate = map(x509.load_der_x509_certificate, (leaf_der, intermediate_der))
+    chain = [leaf, intermediate, root]
+    valid_from = max(certificate.not_valid_before_utc for certificate in chain)
+    valid_until = min(certificate.not_valid_after_utc for certificate in chain)
     verifier = (
         verification.PolicyBuilder()
         .store(verification.Store([root]))
-        .time(signed_at)
+        .time(valid_from)
         .extension_policies(
             ca_policy=verification.ExtensionPolicy.webpki_defaults_ca(),
             ee_policy=verification.ExtensionPolicy.permit_all(),
         )
         .build_client_verifier()
     )
-    if verifier.verify(leaf, [intermediate]).chain != [leaf, intermediate, root]:
+    if verifier.verify(leaf, [intermediate]).chain != chain:
         raise InvalidReceiptError("x5c[0] is not issued by x5c[1].")
     if not has_extension(leaf, LEAF_OID) or not has_extension(intermediate, INTERMEDIATE_OID):
         raise InvalidReceiptError("A certificate in x5c lacks its App Store extension.")
     public_key = leaf.public_key()
     if not isinstance(public_key, EllipticCurvePublicKey):
         raise InvalidReceiptError("x5c[0] has no elliptic-curve key.")
-    return jwt.Key.load(public_key, ALGORITHM)
+    return VerifiedChain(jwt.Key.load(public_key, ALGORITHM), valid_from, valid_until)
 
 
 def decode_signed_payload(
@@ -70,7 +85,9 @@ def decode_signed_payload(
         unverified = jwt.decode_complete(jws, options={"verify_signature": False})
         header = SignatureHeader.model_validate(unverified["header"])
         signed_date = SignedPayload.model_validate(unverified["payload"]).signed_date
-        public_key = verify_chain(header, root, parse_epoch_milliseconds(signed_date))
-        return payload_class.model_validate(jwt.decode(jws, public_key, [ALGORITHM]))
+        chain = verify_chain(header.x5c[0], header.x5c[1], root)
+        if not chain.valid_from <= parse_epoch_milliseconds(signed_date) <= chain.valid_until:
+            raise InvalidReceiptError("signedDate is outside the validity period of x5c.")
+        return payload_class.model_validate(jwt.decode(jws, chain.leaf_key, [ALGORITHM]))
     except DECODING_ERRORS as error:
         raise InvalidReceiptError(f"The JWS is invalid: {type(error).__name__}.") from error

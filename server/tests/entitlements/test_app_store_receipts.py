@@ -114,6 +114,15 @@ async def test_signature_after_the_certificates_expiry_is_invalid(
     await assert_invalid(app_store.sign_payload(transaction))
 
 
+async def test_signature_before_the_certificates_validity_is_invalid(
+    app_store, transaction, assert_invalid
+):
+    signed_at = get_now() - CERTIFICATE_VALIDITY - timedelta(days=1)
+    transaction["signedDate"] = format_epoch_milliseconds(signed_at)
+
+    await assert_invalid(app_store.sign_payload(transaction))
+
+
 async def test_receipt_stays_valid_after_its_certificates_expire(
     app_store, sign_in, submit_receipt
 ):
