@@ -12,9 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rota.auth.models import CodePurpose, SignInCode
 from rota.clock import get_now
-from rota.errors import UnauthorizedError
+from rota.errors import UnauthorizedError, UnavailableError
 from rota.mail.rendering import render_mail
-from rota.rate_limits.service import RateLimit, enforce_rate_limit
+from rota.rate_limits.service import RateLimit, enforce_rate_limit, refund_request
 from rota.resources import Resources
 from rota.users.models import Language
 
@@ -43,7 +43,15 @@ async def send_code(
     code = f"{secrets.randbelow(1_000_000):06d}"
     code_hash = await asyncio.wrap_future(HASH_POOL.submit(HASHER.hash, code))
     context = {"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES}
-    await resources.integrations.mailer.send(render_mail(email, "sign_in_code", language, context))
+    mail = render_mail(email, "sign_in_code", language, context)
+    try:
+        await resources.integrations.mailer.send(mail)
+    except UnavailableError:
+        # Retries during an SMTP outage must not lock the address out once the outage is over.
+        async with resources.session_factory.begin() as session:
+            await refund_request(session, ADDRESS_LIMIT, email)
+            await refund_request(session, DAILY_ADDRESS_LIMIT, email)
+        raise
 
     # The code is stored after delivery, so a failed delivery leaves the previous code valid.
     values = {

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from hashlib import sha256
 
-from sqlalchemy import bindparam, case, delete
+from sqlalchemy import bindparam, case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -35,11 +35,14 @@ class RateLimit:
     max_requests: int
     window: timedelta
 
+    def compute_key_digest(self, subject: object) -> str:
+        return sha256(f"{self.name}:{subject}".encode()).hexdigest()
+
 
 async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, subject: object) -> None:
     """Count one request of `subject`. The count takes effect when `session` commits."""
     now = get_now()
-    key_digest = sha256(f"{limit.name}:{subject}".encode()).hexdigest()
+    key_digest = limit.compute_key_digest(subject)
     result = await session.execute(
         INCREMENT_COUNTER, {"digest": key_digest, "now": now, "window_end": now + limit.window}
     )
@@ -49,6 +52,15 @@ async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, subject: o
             f"The limit {limit.name} allows {limit.max_requests} requests "
             f"per {limit.window.total_seconds():.0f} seconds.",
         )
+
+
+async def refund_request(session: AsyncSession, limit: RateLimit, subject: object) -> None:
+    """Subtract one request of `subject` that `enforce_rate_limit` has counted."""
+    await session.execute(
+        update(RateLimitCounter)
+        .where(RateLimitCounter.key_digest == limit.compute_key_digest(subject))
+        .values(request_count=RateLimitCounter.request_count - 1)
+    )
 
 
 async def delete_expired_counters(resources: Resources) -> None:

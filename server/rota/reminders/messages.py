@@ -55,8 +55,7 @@ def build_push_message(reminder: OutgoingReminder) -> PushMessage:
 
 def build_mail(reminder: OutgoingReminder) -> Mail:
     context = {
-        # In the subject, "=?" starts an RFC 2047 encoded word, which can decode to a line break.
-        "title": get_localized_title(reminder).replace("=?", "= ?"),
+        "title": get_localized_title(reminder),
         "relative_day": format_relative_day(reminder),
         "due_at": reminder.due_at,
     }
