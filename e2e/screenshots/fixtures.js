@@ -25,6 +25,7 @@ export const test = base.extend({
     await provide(async (name, locator, { isFullPage } = {}) => {
       const path = `screenshots/${project.name.replace('screenshots-', '')}/${name}.png`;
       await expect(locator.first()).toBeVisible();
+      await locator.first().evaluate((element) => element.scrollIntoViewIfNeeded());
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       if (isFullPage) {
         const height = Math.min(

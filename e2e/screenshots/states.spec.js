@@ -30,12 +30,10 @@ for (const [name, { url, open }] of Object.entries(SCREENS)) {
     await app.signInAs('pass_holder');
     await open(app);
     const skeleton = app.getByRole('progressbar', t('common.loading')).first();
-    await skeleton.scrollIntoViewIfNeeded();
     await capture(`state-${name}-loading`, skeleton);
 
     releaseRequests();
     const retryButton = app.getButton(t('common.retry'));
-    await retryButton.scrollIntoViewIfNeeded();
     await capture(`state-${name}-error`, retryButton);
 
     await page.unrouteAll({ behavior: 'wait' });
@@ -44,7 +42,6 @@ for (const [name, { url, open }] of Object.entries(SCREENS)) {
     await app.setOffline(true);
     const offlineText =
       name === 'advisor' ? t('advisor.offline') : t('state.lastUpdated', { time: '' });
-    await app.getText(offlineText).scrollIntoViewIfNeeded();
     await capture(`state-${name}-offline`, app.getText(offlineText));
   });
 }

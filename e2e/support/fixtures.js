@@ -12,8 +12,7 @@ export const test = base.extend({
     page.on('pageerror', (error) => problems.add(error.stack));
     page.on('console', (message) => {
       const isProblem = ['warning', 'error'].includes(message.type());
-      if (isProblem && !EXPECTED_CONSOLE_MESSAGE.test(message.text()))
-        problems.add(message.text());
+      if (isProblem && !EXPECTED_CONSOLE_MESSAGE.test(message.text())) problems.add(message.text());
     });
     await provide(new AppDriver(page, locale));
     expect([...problems]).toEqual([]);

@@ -70,11 +70,21 @@ export function findRequiredGrade(assessment) {
   return [...singleSubjectOptions, uniformOption].find(({ grade }) => grade <= MAX_GRADE) ?? null;
 }
 
-/** Sorts by the distance between the points and the cut-off; those with no likelihood come last. */
-export function sortByReach(programmes, assessments) {
-  const getDistance = ({ id }) => {
-    const { status, points, cutoff } = assessments.get(id);
-    return LIKELIHOODS.includes(status) ? Math.abs(points - cutoff.score) : Number.MAX_SAFE_INTEGER;
-  };
-  return [...programmes].sort((first, second) => getDistance(first) - getDistance(second));
+/**
+ * Sorts the programmes that have a likelihood first, then by match score, and then by how close
+ * the points are to the cut-off. `matchScores` maps programme ids to scores.
+ */
+export function sortByFitAndReach(programmes, assessments, matchScores) {
+  return programmes
+    .map((programme) => {
+      const { status, points, cutoff } = assessments.get(programme.id);
+      if (!LIKELIHOODS.includes(status)) return { programme, fit: -1, distance: 0 };
+      return {
+        programme,
+        fit: matchScores.get(programme.id) ?? 0,
+        distance: Math.abs(points - cutoff.score),
+      };
+    })
+    .sort((first, second) => second.fit - first.fit || first.distance - second.distance)
+    .map(({ programme }) => programme);
 }

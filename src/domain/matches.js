@@ -16,8 +16,21 @@ export function listBestPerStudyField(matches) {
   return [...bestMatches.values()];
 }
 
+/** Military schools win ties by their cut-off, so an equal match with no admission note is preferred. */
+function findUnrestrictedEqual(match, matches) {
+  const isUnrestrictedEqual = ({ programme, isInExamField }) =>
+    !programme.admissionNote &&
+    programme.studyField === match.programme.studyField &&
+    programme.type === match.programme.type &&
+    isInExamField === match.isInExamField;
+  return matches.find(isUnrestrictedEqual) ?? match;
+}
+
 /** Picks `count` top matches, from different study fields where `matches` has enough of them. */
 export function pickTopMatches(matches, count) {
-  const picked = [...new Set([...listBestPerStudyField(matches), ...matches])].slice(0, count);
+  const distinct = listBestPerStudyField(matches)
+    .slice(0, count)
+    .map((match) => findUnrestrictedEqual(match, matches));
+  const picked = [...new Set([...distinct, ...matches])].slice(0, count);
   return matches.filter((match) => picked.includes(match));
 }

@@ -10,7 +10,7 @@ const FRAME_TIMEOUT_MS = 90_000;
 
 /**
  * The advisor's history and connection. `turn` is the question in progress,
- * `{id, text, reply, errorCode}`, until the history holds it.
+ * `{id, text, programmeId, reply, errorCode}`, until the history holds it.
  */
 export function useAdvisor() {
   const { socket, queryClient } = useAccountScope();
@@ -58,9 +58,10 @@ export function useAdvisor() {
     return () => clearTimeout(timer);
   }, [isStreaming, turn, socket]);
 
-  function sendQuestion(text, id = createId()) {
-    setTurn({ id, text, reply: '' });
-    if (!socket.sendFrame({ type: 'advisor.send', text, messageId: id })) failTurn('network');
+  function sendQuestion({ text, programmeId, id = createId() }) {
+    setTurn({ id, text, programmeId, reply: '' });
+    if (!socket.sendFrame({ type: 'advisor.send', text, programmeId, messageId: id }))
+      failTurn('network');
   }
 
   return {
@@ -70,7 +71,7 @@ export function useAdvisor() {
     isStreaming,
     sendQuestion,
     // The same id lets the server return an answer that it already charged.
-    retryTurn: () => sendQuestion(turn.text, turn.id),
+    retryTurn: () => sendQuestion(turn),
   };
 }
 

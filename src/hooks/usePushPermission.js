@@ -15,7 +15,9 @@ export function usePushPermission() {
     queryKey: ['pushPermission'],
     queryFn: () => push.requestPermission(),
     networkMode: 'always',
-    staleTime: 0,
+    staleTime: Infinity,
+    // The user may have changed the permission in the device's settings.
+    refetchOnWindowFocus: 'always',
     meta: { isTransient: true },
   });
 

@@ -19,6 +19,7 @@ function createFormatters(locale) {
     formatNumber,
     formatChange: (value) =>
       value === 0 ? '0' : `${value > 0 ? '+' : '−'}${formatNumber(Math.abs(value))}`,
+    formatRating: createNumberFormatter({ minimumFractionDigits: 1, maximumFractionDigits: 1 }),
     formatGrade: createNumberFormatter({ minimumFractionDigits: 1, maximumFractionDigits: 2 }),
     // The mean of four grades has up to four decimals; rounding could hide a missed minimum.
     formatAverage: createNumberFormatter({ minimumFractionDigits: 2, maximumFractionDigits: 4 }),

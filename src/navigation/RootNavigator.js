@@ -1,5 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import Toast from 'react-native-toast-message';
 
 import { AccountProvider } from '../components/app/AccountProvider';
 import { useAuthState } from '../hooks/useSignIn';
@@ -16,6 +18,10 @@ export function RootNavigator() {
   const { name, colors } = useTheme();
   const baseTheme = name === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+
+  useEffect(() => {
+    Toast.hide();
+  }, [session]);
 
   // The key discards the navigation state, whose parameters can hold an account's data.
   return (

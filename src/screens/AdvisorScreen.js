@@ -48,8 +48,8 @@ export function AdvisorScreen({ navigation, route }) {
     };
   }
 
-  function submitQuestion(text) {
-    sendQuestion(text);
+  function submitQuestion(question) {
+    sendQuestion(question);
     navigation.setParams({ draft: undefined });
   }
 
@@ -64,7 +64,7 @@ export function AdvisorScreen({ navigation, route }) {
             <Tag tone="header" label={t('advisor.left', { count: history.data.quotaLeft })} />
           )}
           <IconButton
-            icon="help-buoy-outline"
+            icon="heart-circle-outline"
             color="onHeader"
             label={t('help.title')}
             onPress={helpSheet.open}
@@ -98,8 +98,8 @@ export function AdvisorScreen({ navigation, route }) {
           )}
           {hasSeenNotice && (
             <Composer
-              key={draft}
-              initialText={draft}
+              key={draft?.programmeId}
+              draft={draft}
               isDisabled={blockingBanner !== null || status !== 'open' || !history.data}
               isStreaming={isStreaming}
               onSend={submitQuestion}

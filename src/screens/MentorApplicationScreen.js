@@ -46,7 +46,7 @@ export function MentorApplicationScreen({ navigation }) {
   return (
     <Screen
       title={t('application.title')}
-      hero={<Text color="onHeader">{t('application.subtitle')}</Text>}
+      headerContent={<Text color="onHeader">{t('application.subtitle')}</Text>}
       queries={[profile]}
     >
       <QueryView queries={[profile]}>{renderApplication}</QueryView>

@@ -19,7 +19,7 @@ export function MentorHomeScreen({ navigation }) {
   return (
     <Screen
       title={t('mentorHome.title')}
-      hero={<Text color="onHeader">{programmeLabel}</Text>}
+      headerContent={<Text color="onHeader">{programmeLabel}</Text>}
       queries={queries}
     >
       <QueryView queries={queries}>

@@ -20,7 +20,7 @@ export function OnboardingScreen({ navigation }) {
           onPress={() => signOut.run()}
         />
       }
-      hero={<Text color="onHeader">{t('onboarding.subtitle')}</Text>}
+      headerContent={<Text color="onHeader">{t('onboarding.subtitle')}</Text>}
     >
       <StudentForm submitLabel={t('common.continue')} onSaved={openQuestionnaire} />
     </Screen>

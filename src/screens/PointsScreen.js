@@ -6,7 +6,6 @@ import { LikelihoodChips } from '../components/admission/LikelihoodChips';
 import { MethodLink } from '../components/admission/MethodLink';
 import { RejectedWrites } from '../components/app/RejectedWrites';
 import {
-  Banner,
   ChipOptions,
   ChipScroller,
   EmptyState,
@@ -19,13 +18,14 @@ import {
   Text,
 } from '../components/common';
 import { ProgrammeCard } from '../components/programme/ProgrammeCard';
-import { sortByReach } from '../domain/assessment';
+import { sortByFitAndReach } from '../domain/assessment';
 import { filterProgrammes, findProgrammes } from '../domain/catalogue';
 import { computeAverage } from '../domain/grades';
 import { useAccount } from '../hooks/useAccount';
 import { useCatalogue } from '../hooks/useCatalogue';
 import { useAssessments, useGrades } from '../hooks/useGrades';
 import { useLocale } from '../hooks/useLocale';
+import { useMatches } from '../hooks/useMatches';
 import { listExamFieldOptions } from '../i18n/examFieldOptions';
 
 export function PointsScreen({ navigation }) {
@@ -34,6 +34,11 @@ export function PointsScreen({ navigation }) {
   const catalogue = useCatalogue();
   const gradeSheet = useGrades();
   const assessments = useAssessments();
+  const matches = useMatches('lyceum').data;
+  const matchScores = useMemo(
+    () => new Map(matches?.items.map(({ programmeId, score }) => [programmeId, score])),
+    [matches],
+  );
   const [likelihood, setLikelihood] = useState(null);
 
   const examField = gradeSheet.data?.examField ?? account.examField;
@@ -41,8 +46,12 @@ export function PointsScreen({ navigation }) {
   const average = computeAverage({ examField, grades });
   const programmes = useMemo(() => {
     const assessed = findProgrammes(catalogue.data, [...assessments.keys()]);
-    return sortByReach(filterProgrammes(assessed, { likelihood }, assessments), assessments);
-  }, [catalogue.data, assessments, likelihood]);
+    return sortByFitAndReach(
+      filterProgrammes(assessed, { likelihood }, assessments),
+      assessments,
+      matchScores,
+    );
+  }, [catalogue.data, assessments, likelihood, matchScores]);
 
   const examFieldPicker = {
     options: listExamFieldOptions(t),
@@ -53,7 +62,11 @@ export function PointsScreen({ navigation }) {
   function renderProgramme(programme) {
     const assessment = assessments.get(programme.id);
     return (
-      <ProgrammeCard programme={programme} assessment={assessment}>
+      <ProgrammeCard
+        programme={programme}
+        score={matchScores.get(programme.id)}
+        assessment={assessment}
+      >
         <AssessmentNotes assessment={assessment} />
         {programme.admissionNote && (
           <IconText icon="information-circle-outline">{programme.admissionNote}</IconText>
@@ -74,16 +87,21 @@ export function PointsScreen({ navigation }) {
         />
       }
       hero={
-        average === null ? (
-          <Text color="onHeader">
-            {t(examField ? 'admission.enterGrades' : 'admission.chooseExamField')}
+        <>
+          {average === null ? (
+            <Text color="onHeader">
+              {t(examField ? 'admission.enterGrades' : 'admission.chooseExamField')}
+            </Text>
+          ) : (
+            <HeroFigure
+              value={formatAverage(average)}
+              unit={`${t('admission.average')} · ${t(`examFields.${examField}.short`)}`}
+            />
+          )}
+          <Text variant="caption" color="onHeaderMuted">
+            {t('admission.gelOnly')}
           </Text>
-        ) : (
-          <HeroFigure
-            value={formatAverage(average)}
-            unit={`${t('admission.average')} · ${t(`examFields.${examField}.short`)}`}
-          />
-        )
+        </>
       }
       queries={[catalogue, gradeSheet]}
       list={{ data: programmes, keyExtractor: ({ id }) => id, renderItem: renderProgramme }}
@@ -107,7 +125,6 @@ export function PointsScreen({ navigation }) {
           )
         }
       </QueryView>
-      <Banner message={t('admission.gelOnly')} />
       {assessments.size > 0 && (
         <>
           <LikelihoodChips value={likelihood} onChange={setLikelihood} />

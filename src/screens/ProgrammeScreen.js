@@ -40,11 +40,11 @@ export function ProgrammeScreen({ navigation, route }) {
   const isDepartment = programme.type === 'department';
 
   function askAdvisor() {
-    const draft = t('advisor.askAbout', {
+    const text = t('advisor.askAbout', {
       name: getProgrammeName(programme),
       provider: describeProvider(programme),
     });
-    navigation.popTo('Tabs', { screen: 'Advisor', params: { draft } });
+    navigation.popTo('Tabs', { screen: 'Advisor', params: { draft: { text, programmeId } } });
   }
 
   return (

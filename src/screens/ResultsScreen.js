@@ -51,7 +51,8 @@ export function ResultsScreen() {
         {match === firstOutsideExamField && <SectionTitle title={t('results.outsideExamField')} />}
         <ProgrammeCard
           programme={match.programme}
-          match={match}
+          score={match.score}
+          reasons={match.reasons}
           assessment={assessments.get(match.programmeId)}
         />
       </Stack>

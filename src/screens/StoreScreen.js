@@ -87,7 +87,7 @@ export function StoreScreen() {
   return (
     <Screen
       title={t('store.title')}
-      hero={<Text color="onHeader">{t('store.subtitle')}</Text>}
+      headerContent={<Text color="onHeader">{t('store.subtitle')}</Text>}
       queries={[entitlements, products]}
     >
       <QueryView queries={[entitlements]} skeleton={{ cardCount: 2, bodyHeight: 140 }}>

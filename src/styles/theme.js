@@ -89,7 +89,6 @@ export const TYPOGRAPHY = {
     fontFamily: FONTS.extraBold,
     fontSize: 52,
     lineHeight: 62,
-    fontVariant: ['tabular-nums'],
   },
   title: { fontFamily: FONTS.extraBold, fontSize: 24, lineHeight: 32 },
   heading: { fontFamily: FONTS.extraBold, fontSize: 18, lineHeight: 25 },

@@ -7,16 +7,19 @@ import { StarterQuestions } from './StarterQuestions';
 
 const MAX_QUESTION_LENGTH = 1000;
 const COUNTER_THRESHOLD = 800;
+const EMPTY_QUESTION = { text: '' };
 
-export function Composer({ initialText = '', isDisabled, isStreaming, onSend }) {
+/** `draft` is a prefilled `{text, programmeId}`. Clearing the text also drops the programme. */
+export function Composer({ draft = EMPTY_QUESTION, isDisabled, isStreaming, onSend }) {
   const styles = useStyles();
   const { t } = useLocale();
-  const [text, setText] = useState(initialText);
+  const [question, setQuestion] = useState(draft);
+  const { text } = question;
   const canSend = !isDisabled && !isStreaming;
 
   function sendText() {
-    onSend(text.trim());
-    setText('');
+    onSend({ ...question, text: text.trim() });
+    setQuestion(EMPTY_QUESTION);
   }
 
   return (
@@ -39,7 +42,9 @@ export function Composer({ initialText = '', isDisabled, isStreaming, onSend }) 
             readOnly={isDisabled}
             aria-disabled={isDisabled}
             value={text}
-            onChangeText={setText}
+            onChangeText={(newText) =>
+              setQuestion(newText === '' ? EMPTY_QUESTION : { ...question, text: newText })
+            }
             style={styles.input}
             frameStyle={styles.inputFrame}
           />

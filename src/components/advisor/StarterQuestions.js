@@ -10,15 +10,16 @@ export function StarterQuestions({ onAsk }) {
   const { t, getProgrammeName } = useLocale();
   const { stage } = useAccount();
   const matches = pickTopMatches(useMatches(stage).data?.items ?? [], MATCH_QUESTION_KEYS.length);
-  const matchQuestions = matches.map(({ programme }, index) =>
-    t(MATCH_QUESTION_KEYS[index], {
-      name: [getProgrammeName(programme), programme.institutionShort].filter(Boolean).join(' '),
-    }),
-  );
+  const matchQuestions = matches.map(({ programme }, index) => {
+    const name = [getProgrammeName(programme), programme.institutionShort]
+      .filter(Boolean)
+      .join(' ');
+    return { text: t(MATCH_QUESTION_KEYS[index], { name }), programmeId: programme.id };
+  });
   return (
     <ChipScroller>
-      {[t(`advisor.starters.${stage}`), ...matchQuestions].map((question) => (
-        <Chip key={question} label={question} onPress={() => onAsk(question)} />
+      {[{ text: t(`advisor.starters.${stage}`) }, ...matchQuestions].map((question) => (
+        <Chip key={question.text} label={question.text} onPress={() => onAsk(question)} />
       ))}
     </ChipScroller>
   );

@@ -37,6 +37,7 @@ export function Sheet({ title, isTall, onClose, children }) {
             <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.lg }]}
           >

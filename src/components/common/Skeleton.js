@@ -32,6 +32,7 @@ export function Skeleton({ cardCount = 3, bodyHeight = 0 }) {
     <Animated.View
       accessible
       role="progressbar"
+      tabIndex={0}
       aria-label={t('common.loading')}
       style={[{ gap: SPACING.md }, pulseStyle]}
     >

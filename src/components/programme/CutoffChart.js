@@ -9,6 +9,8 @@ import { FONTS } from '../../styles/theme';
 import { useTheme } from '../../styles/themeContext';
 
 const HEIGHT = 168;
+const FIRST_LABEL_INSET = 12;
+const LABEL_HALF_WIDTH = 22;
 // A narrower axis would make a change of a few points look dramatic.
 const MIN_AXIS_PADDING = 250;
 
@@ -19,7 +21,7 @@ export function CutoffChart({ cutoffs }) {
   const points = fillMissingYears(cutoffs);
   const scores = cutoffs.map(({ score }) => score);
   const [lowest, highest] = [Math.min(...scores), Math.max(...scores)];
-  const axisPadding = Math.max((highest - lowest) * 0.3, MIN_AXIS_PADDING);
+  const axisPadding = Math.max((highest - lowest) * 0.35, MIN_AXIS_PADDING);
   const values = points
     .map(
       ({ year, score }) =>
@@ -29,6 +31,9 @@ export function CutoffChart({ cutoffs }) {
 
   function renderDot({ x, y, value, dataIndex }) {
     const isLatest = dataIndex === points.length - 1;
+    // The label of a low point goes under it, clear of the line.
+    const neighbours = [points[dataIndex - 1], points[dataIndex + 1]].filter(Boolean);
+    const isLowPoint = neighbours.every(({ score }) => score >= value);
     return (
       <G>
         <Circle
@@ -40,8 +45,8 @@ export function CutoffChart({ cutoffs }) {
           strokeWidth={2}
         />
         <SvgText
-          x={x}
-          y={y - 12}
+          x={Math.min(x, width - LABEL_HALF_WIDTH)}
+          y={isLowPoint ? y + 20 : y - 12}
           textAnchor="middle"
           fontFamily={FONTS.bold}
           fontSize={12}
@@ -70,7 +75,7 @@ export function CutoffChart({ cutoffs }) {
             width={width}
             height={HEIGHT}
             yDomain={[lowest - axisPadding, highest + axisPadding]}
-            yAxisLabelWidth={0}
+            yAxisLabelWidth={FIRST_LABEL_INSET}
             formatYLabel={() => ''}
             labelStrategy="show"
             edgeLabelPolicy="show"

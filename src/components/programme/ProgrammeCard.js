@@ -6,7 +6,7 @@ import { Card, Row, Stack, Text } from '../common';
 import { MatchReasons } from './MatchReasons';
 import { ScoreRing } from './ScoreRing';
 
-export function ProgrammeCard({ programme, match, assessment, children }) {
+export function ProgrammeCard({ programme, score, reasons, assessment, children }) {
   const { t, getProgrammeName, describeProvider } = useLocale();
   const navigation = useNavigation();
   const listYear = programme.vocational && t('programme.listYear', { year: programme.sourceYear });
@@ -23,9 +23,9 @@ export function ProgrammeCard({ programme, match, assessment, children }) {
             {[describeProvider(programme), listYear].filter(Boolean).join(' · ')}
           </Text>
         </Stack>
-        {match && <ScoreRing score={match.score} />}
+        {score !== undefined && <ScoreRing score={score} />}
       </Row>
-      {match && <MatchReasons reasons={match.reasons} />}
+      {reasons && <MatchReasons reasons={reasons} />}
       <AdmissionFigures programme={programme} assessment={assessment} />
       {children}
     </Card>

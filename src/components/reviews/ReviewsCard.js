@@ -56,7 +56,7 @@ function Review({ review }) {
 }
 
 export function ReviewsCard({ programmeId }) {
-  const { t, formatNumber } = useLocale();
+  const { t, formatRating } = useLocale();
   const reviews = useReviews(programmeId);
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
 
@@ -79,7 +79,7 @@ export function ReviewsCard({ programmeId }) {
             <Text color="muted">{t('reviews.empty')}</Text>
           ) : (
             <Row wrap>
-              <Text variant="title">{formatNumber(averageRating)}</Text>
+              <Text variant="title">{formatRating(averageRating)}</Text>
               <Stars rating={averageRating} />
               <Text variant="caption" color="muted">
                 {t('reviews.count', { count: reviewCount })}

@@ -1,0 +1,26 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const [nodeModulesPattern, ...otherIgnorePatterns] = transformIgnorePatterns;
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/tests/screens'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+    transformIgnorePatterns: [
+      nodeModulesPattern.replace('(?!(', '(?!(@shopify/flash-list|'),
+      ...otherIgnorePatterns,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    { displayName: 'logic', preset: 'jest-expo/ios', roots: ['<rootDir>/tests/logic'] },
+  ],
+};

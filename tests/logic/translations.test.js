@@ -1,0 +1,36 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { createI18n } from '../../src/i18n/createI18n';
+import el from '../../src/i18n/el.json';
+import en from '../../src/i18n/en.json';
+
+const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
+
+/** Returns "key placeholders" for every string of a translation tree. */
+function listSignatures(tree, prefix = '') {
+  return Object.entries(tree).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? `${prefix}${key} ${(value.match(/{{\w+}}/g) ?? []).sort()}`
+      : listSignatures(value, `${prefix}${key}.`),
+  );
+}
+
+it('has the same keys and placeholders in both languages', () => {
+  expect(listSignatures(en)).toEqual(listSignatures(el));
+});
+
+it('defines every key that the source names literally', () => {
+  const i18n = createI18n('el');
+  const keys = readdirSync(SOURCE_DIRECTORY, { recursive: true })
+    .filter((fileName) => fileName.endsWith('.js'))
+    .flatMap((fileName) => [
+      ...readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8').matchAll(
+        /\bt\(\s*'([\w.]+)'/g,
+      ),
+    ])
+    .map(([, key]) => key);
+
+  expect(keys).toContain('common.back');
+  expect(keys.filter((key) => !i18n.exists(key, { count: 2 }))).toEqual([]);
+});
