@@ -9,8 +9,9 @@ from typing import Annotated
 import numpy as np
 import typer
 
+from rota.data.files import DATA_DIRECTORY
 from rota.study_fields.schemas import Dimension
-from rota.study_fields.tables import DATA_DIRECTORY, load_study_fields
+from rota.study_fields.tables import load_study_fields
 from scripts.profile_fitting import (
     Evaluation,
     build_profile,

@@ -2,15 +2,18 @@
 
 from typing import Any
 
+from pydantic import TypeAdapter
+
 from rota.careers.schemas import Career
 from rota.careers.service import get_careers
 from rota.catalogue.schemas import CatalogueProgramme
-from rota.catalogue.service import Catalogue
+from rota.catalogue.snapshot import Catalogue
 from rota.deadlines.models import Deadline
 from rota.matching.schemas import Match
 from rota.users.models import Language, User
 
 MAX_CAREERS = 4
+PROGRAMME_ADAPTER = TypeAdapter(CatalogueProgramme)
 
 Facts = dict[str, Any]
 
@@ -81,7 +84,9 @@ def describe_programme(programme: CatalogueProgramme, match_score: int | None) -
     return drop_unknown_values(
         {
             **identify_programme(programme),
-            **programme.model_dump(include=fields, exclude_none=True, by_alias=False),
+            **PROGRAMME_ADAPTER.dump_python(
+                programme, include=fields, exclude_none=True, by_alias=False
+            ),
             "source_year": None if cutoffs else programme.source_year,
             "match_percent": match_score,
             "cutoffs": cutoffs,
@@ -110,7 +115,7 @@ def describe_details(
     fields = {"weights", "website"}
     return drop_unknown_values(
         {
-            **programme.model_dump(include=fields, by_alias=False),
+            **PROGRAMME_ADAPTER.dump_python(programme, include=fields, by_alias=False),
             "careers": [describe_career(career, language) for career in careers],
         }
     )

@@ -13,7 +13,8 @@ from rota.advisor.retrieval import Retrieval, pin_programme, retrieve_programmes
 from rota.advisor.schemas import Question
 from rota.advisor.vocabulary import list_stems
 from rota.catalogue.schemas import CatalogueProgramme
-from rota.catalogue.service import Catalogue, get_catalogue
+from rota.catalogue.service import get_catalogue
+from rota.catalogue.snapshot import Catalogue
 from rota.deadlines.models import Deadline
 from rota.deadlines.system import list_upcoming_system_deadlines
 from rota.matching.schemas import Match

@@ -4,7 +4,6 @@ import json
 import re
 from uuid import UUID
 
-from rota.advisor.data_files import read_data_file
 from rota.advisor.facts import (
     Facts,
     describe_deadline,
@@ -17,6 +16,7 @@ from rota.advisor.grounding import MAX_CARDS, Grounding
 from rota.advisor.safety import SAFETY_MARKER
 from rota.catalogue.schemas import CatalogueProgramme
 from rota.clock import get_athens_date
+from rota.data.files import read_text
 from rota.integrations.language_model import ChatMessage
 from rota.users.models import User
 
@@ -26,7 +26,7 @@ MAX_HISTORY_MESSAGE_LENGTH = 600
 MAX_DETAILED_PROGRAMMES = 3
 MIN_REDACTED_NAME_LENGTH = 3
 FACTS_HEADING = "\nFACTS:\n"
-INSTRUCTIONS = read_data_file("instructions.txt").format(safety_marker=SAFETY_MARKER)
+INSTRUCTIONS = read_text("advisor/instructions.txt").format(safety_marker=SAFETY_MARKER)
 EMAIL_ADDRESS = re.compile(r"[\w.+'-]+@[\w-]+(\.[\w-]+)+")
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from rota.advisor.search_index import NameMatch, build_search_index
 from rota.advisor.vocabulary import Word, list_question_words
 from rota.catalogue.models import ProgrammeType
-from rota.catalogue.service import Catalogue
+from rota.catalogue.snapshot import Catalogue
 
 MIN_LOCATION_COVERAGE = 0.3
 MIN_SUBJECT_COVERAGE = 0.15

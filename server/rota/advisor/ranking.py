@@ -10,7 +10,7 @@ from rota.advisor.search_index import ALIAS_WEIGHT, NO_MATCH
 from rota.advisor.vocabulary import Word
 from rota.catalogue.models import ProgrammeType
 from rota.catalogue.schemas import CatalogueProgramme
-from rota.catalogue.service import Catalogue
+from rota.catalogue.snapshot import Catalogue
 
 LOCATION_BONUS = 2
 DEFAULT_TYPE_WEIGHTS = {
@@ -33,13 +33,8 @@ class Candidate:
     location_words: frozenset[Word]
 
 
-def get_cutoff_score(programme: CatalogueProgramme) -> int:
-    cutoff = programme.get_latest_cutoff()
-    return cutoff.score if cutoff else 0
-
-
 def sort_by_cutoff(programmes: Iterable[CatalogueProgramme]) -> list[CatalogueProgramme]:
-    return sorted(programmes, key=lambda item: (-get_cutoff_score(item), item.external_id))
+    return sorted(programmes, key=lambda item: (-item.get_cutoff_score(), item.external_id))
 
 
 def score_programme(query: Query, programme: CatalogueProgramme) -> Candidate:

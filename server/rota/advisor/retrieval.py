@@ -8,14 +8,13 @@ from rota.advisor.models import Exchange
 from rota.advisor.query import Query, parse_query
 from rota.advisor.ranking import (
     Candidate,
-    get_cutoff_score,
     keep_most_specific,
     rank_candidates,
     select_named_programmes,
     sort_by_cutoff,
 )
 from rota.catalogue.schemas import CatalogueProgramme
-from rota.catalogue.service import Catalogue
+from rota.catalogue.snapshot import Catalogue
 
 MAX_ALTERNATIVES = 4
 MAX_FILTERED = 8
@@ -76,7 +75,7 @@ def filter_programmes(
         programmes = [
             item
             for item in programmes
-            if 0 < get_cutoff_score(item) <= points and exam_field in (None, *item.exam_fields)
+            if 0 < item.get_cutoff_score() <= points and exam_field in (None, *item.exam_fields)
         ]
     return sort_by_cutoff(programmes)
 

@@ -2,8 +2,8 @@
 
 import re
 
-from rota.advisor.data_files import read_data_lines
 from rota.advisor.spelling import WORD, build_sound_key, list_sound_keys
+from rota.data.files import read_lines
 from rota.integrations.language_model import TextCallback
 from rota.users.models import Language
 
@@ -34,7 +34,7 @@ SAFETY_REPLIES = {
 
 def compile_phrases(file_name: str) -> re.Pattern[str]:
     """Compile a phrase list to a pattern over space-separated sound keys."""
-    phrases = "|".join(read_data_lines(file_name))
+    phrases = "|".join(read_lines(f"advisor/{file_name}"))
     pattern = WORD.sub(lambda match: build_sound_key(match[0]), phrases)
     pattern = pattern.replace("*", r"\w*").replace("~ ", r"(\w+ ){0,4}")
     return re.compile(rf"\b({pattern})\b")

@@ -12,7 +12,7 @@ from rota.advisor.vocabulary import Word, list_stems
 from rota.catalogue.models import ProgrammeType, VocationalKind
 from rota.catalogue.names import list_aliases
 from rota.catalogue.schemas import CatalogueProgramme
-from rota.catalogue.service import Catalogue
+from rota.catalogue.snapshot import Catalogue
 from rota.study_fields.tables import load_study_fields
 
 DERIVED_SIMILARITY = 0.9

@@ -3,11 +3,11 @@
 import csv
 from dataclasses import dataclass
 
-from rota.advisor.data_files import read_data_lines
 from rota.advisor.spelling import build_sound_key, list_sound_keys, split_words, strip_ending
+from rota.data.files import read_lines
 
 MAX_PHRASE_LENGTH = 2
-STOP_KEYS = frozenset(list_sound_keys(" ".join(read_data_lines("stop_words.txt"))))
+STOP_KEYS = frozenset(list_sound_keys(" ".join(read_lines("advisor/stop_words.txt"))))
 # These sound like stop words («αυτή», «με», «σας»), and count only in these exact spellings.
 AMBIGUOUS_ABBREVIATIONS = {
     "AUTH",
@@ -43,7 +43,7 @@ def list_stems(text: str) -> tuple[str, ...]:
 
 GLOSSARY = {
     tuple(map(strip_ending, list_sound_keys(phrase))): list_stems(row["catalogue_words"])
-    for row in csv.DictReader(read_data_lines("glossary.csv"))
+    for row in csv.DictReader(read_lines("advisor/glossary.csv"))
     for phrase in row["phrases"].split("|")
 }
 

@@ -2,7 +2,7 @@ from rota.careers.labour_market import derive_demand, find_pay
 from rota.careers.schemas import Career, Careers, Occupation
 from rota.careers.tables import load_programme_occupations, load_study_field_occupations
 from rota.catalogue.schemas import CatalogueProgramme
-from rota.catalogue.service import Catalogue
+from rota.catalogue.snapshot import Catalogue
 
 
 def list_occupations(programme: CatalogueProgramme) -> list[Occupation]:

@@ -4,8 +4,9 @@ from functools import cache
 
 from rota.careers.schemas import Occupation
 from rota.catalogue.models import ProgrammeType
+from rota.data.files import read_table
 from rota.study_fields.schemas import LocalizedText
-from rota.study_fields.tables import parse_localized_text, read_table
+from rota.study_fields.tables import parse_localized_text
 
 
 @cache

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from functools import cache, lru_cache
 
-from rota.study_fields.tables import read_table
+from rota.data.files import read_table
 from rota.text import fold_text
 
 LIST_SEPARATOR = "|"

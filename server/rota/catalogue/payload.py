@@ -5,6 +5,8 @@ import hashlib
 from dataclasses import dataclass
 from functools import lru_cache
 
+from pydantic import TypeAdapter
+
 from rota.catalogue.schemas import CatalogueResponse
 from rota.catalogue.snapshot import Catalogue
 from rota.study_fields.tables import load_study_fields
@@ -23,7 +25,7 @@ def build_payload(catalogue: Catalogue) -> CataloguePayload:
     response = CatalogueResponse(
         programmes=list(catalogue.programmes), study_fields=list(load_study_fields().values())
     )
-    json_body = response.model_dump_json().encode()
+    json_body = TypeAdapter(CatalogueResponse).dump_json(response)
     return CataloguePayload(
         json_body=json_body,
         gzip_body=gzip.compress(json_body, compresslevel=6),

@@ -1,11 +1,16 @@
+"""The most numerous schemas are dataclasses with slots, a fraction of a model's size in memory."""
+
 from uuid import UUID
+
+from pydantic.dataclasses import dataclass
 
 from rota.catalogue.models import CutoffCategory, ProgrammeType, VocationalKind
 from rota.schemas import ApiModel
 from rota.study_fields.schemas import StudyField
 
 
-class Cutoff(ApiModel):
+@dataclass(frozen=True, slots=True, config=ApiModel.model_config)
+class Cutoff:
     year: int
     category: CutoffCategory
     score: int
@@ -37,7 +42,8 @@ class VocationalDetails(ApiModel):
     sector: str | None
 
 
-class CatalogueProgramme(ApiModel):
+@dataclass(frozen=True, slots=True, config=ApiModel.model_config)
+class CatalogueProgramme:
     id: UUID
     external_id: str
     type: ProgrammeType
@@ -65,6 +71,11 @@ class CatalogueProgramme(ApiModel):
             if cutoff.category == CutoffCategory.GEL_GENERAL:
                 return cutoff
         return None
+
+    def get_cutoff_score(self) -> int:
+        """Return the score of `get_latest_cutoff`, or 0 if there is none."""
+        cutoff = self.get_latest_cutoff()
+        return cutoff.score if cutoff else 0
 
 
 class CatalogueResponse(ApiModel):

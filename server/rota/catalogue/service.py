@@ -4,25 +4,14 @@ import asyncio
 from dataclasses import dataclass, field
 from uuid import uuid4
 
-from sqlalchemy import inspect, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from rota.catalogue.loading import SELECT_VERSION, load_catalogue
 from rota.catalogue.models import (
     CatalogueVersion,
-    CutoffScore,
-    EarningsFigure,
-    LabourImbalance,
-    MinimumGrade,
-    Programme,
-    ShortageIndex,
-    SubjectWeight,
 )
-from rota.catalogue.snapshot import Catalogue as Catalogue
-from rota.catalogue.snapshot import CatalogueRows, Rows, build_catalogue
-from rota.database import Base
-
-SELECT_VERSION = select(CatalogueVersion.version)
+from rota.catalogue.snapshot import Catalogue
 
 
 @dataclass
@@ -44,28 +33,6 @@ async def bump_catalogue_version(session: AsyncSession) -> None:
     )
 
 
-async def select_all_rows(session: AsyncSession, model: type[Base]) -> Rows:
-    result = await session.execute(select(model.__table__).order_by(*inspect(model).primary_key))
-    return result.all()
-
-
-async def load_catalogue_rows(session: AsyncSession) -> CatalogueRows:
-    """Read every table, and start again if an import commits between the first and last query."""
-    while True:
-        rows = CatalogueRows(
-            version=await session.scalar(SELECT_VERSION),
-            programmes=await select_all_rows(session, Programme),
-            cutoffs=await select_all_rows(session, CutoffScore),
-            weights=await select_all_rows(session, SubjectWeight),
-            minimum_grades=await select_all_rows(session, MinimumGrade),
-            earnings=await select_all_rows(session, EarningsFigure),
-            imbalances=await select_all_rows(session, LabourImbalance),
-            shortage_indexes=await select_all_rows(session, ShortageIndex),
-        )
-        if rows.version == await session.scalar(SELECT_VERSION):
-            return rows
-
-
 async def find_cached_catalogue(session: AsyncSession) -> Catalogue | None:
     version = await session.scalar(SELECT_VERSION)
     catalogue = snapshot_cache.catalogue
@@ -79,6 +46,5 @@ async def get_catalogue(session: AsyncSession) -> Catalogue:
     async with snapshot_cache.load_lock:
         if catalogue := await find_cached_catalogue(session):
             return catalogue
-        rows = await load_catalogue_rows(session)
-        snapshot_cache.catalogue = await asyncio.to_thread(build_catalogue, rows)
+        snapshot_cache.catalogue = await load_catalogue(session)
         return snapshot_cache.catalogue

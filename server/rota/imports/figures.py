@@ -9,7 +9,7 @@ from sqlalchemy import bindparam, delete, insert, inspect, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rota.catalogue import models
-from rota.catalogue.service import select_all_rows
+from rota.catalogue.loading import select_rows
 from rota.database import Base
 from rota.imports import rows
 from rota.imports.batch import ImportBatch
@@ -54,7 +54,7 @@ async def upsert_records(
     session: AsyncSession, model: type[Base], records: list[Record], counts: RowCounts
 ) -> None:
     get_key = itemgetter(*list_key_columns(model))
-    stored_records = [row._asdict() for row in await select_all_rows(session, model)]
+    stored_records = [row._asdict() for row in await select_rows(session, model)]
     stored_by_key = {get_key(record): record for record in stored_records}
     added, changed = [], []
     for record in records:

@@ -9,7 +9,7 @@ from statistics import fmean
 
 from rota.catalogue.models import ProgrammeType
 from rota.catalogue.schemas import CatalogueProgramme
-from rota.catalogue.service import Catalogue
+from rota.catalogue.snapshot import Catalogue
 from rota.matching.scoring import StudyFieldScore
 from rota.study_fields.tables import load_profiles
 from rota.users.models import Stage
@@ -48,9 +48,8 @@ def list_candidates(catalogue: Catalogue, stage: Stage, exam_field: int | None) 
     programme_types = PROGRAMME_TYPES_BY_STAGE[stage]
 
     def get_tie_key(programme: CatalogueProgramme) -> tuple[int, int, str]:
-        cutoff = programme.get_latest_cutoff()
-        cutoff_score = cutoff.score if cutoff else 0
-        return programme_types.index(programme.type), -cutoff_score, programme.external_id
+        type_index = programme_types.index(programme.type)
+        return type_index, -programme.get_cutoff_score(), programme.external_id
 
     programmes = [item for item in catalogue.programmes if item.type in programme_types]
     return [

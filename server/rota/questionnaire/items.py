@@ -1,7 +1,7 @@
 from functools import cache
 
+from rota.data.files import read_table
 from rota.questionnaire.schemas import QuestionItem
-from rota.study_fields.tables import read_table
 from rota.users.models import Language
 
 

@@ -1,19 +1,11 @@
 """Loads the study field tables in `rota/data`."""
 
-import csv
 from functools import cache
-from pathlib import Path
 
-from rota.study_fields.schemas import Dimension, LocalizedText
-from rota.study_fields.schemas import StudyField as StudyField
+from rota.data.files import read_table
+from rota.study_fields.schemas import Dimension, LocalizedText, StudyField
 
-DATA_DIRECTORY = Path(__file__).parents[1] / "data"
 WEIGHT_SCALE = 1000
-
-
-def read_table(file_name: str) -> list[dict[str, str]]:
-    with (DATA_DIRECTORY / file_name).open(encoding="utf-8", newline="") as file:
-        return list(csv.DictReader(file))
 
 
 def parse_localized_text(row: dict[str, str], column_prefix: str) -> LocalizedText:

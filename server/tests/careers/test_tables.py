@@ -3,7 +3,8 @@ from rota.careers.tables import (
     load_programme_occupations,
     load_study_field_occupations,
 )
-from rota.study_fields.tables import load_programme_fields, read_table
+from rota.data.files import read_table
+from rota.study_fields.tables import load_programme_fields
 
 # Managers, engineers, doctors, nurses, veterinarians, dentists, pharmacists, physiotherapists,
 # dietitians, teachers and lawyers.

@@ -1,7 +1,7 @@
 import pytest
 
 from rota.catalogue.names import list_aliases, resolve_institution
-from rota.study_fields.tables import read_table
+from rota.data.files import read_table
 from rota.text import fold_text
 
 

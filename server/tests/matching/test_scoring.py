@@ -5,6 +5,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from rota.data.files import read_table
 from rota.matching.scoring import (
     get_reason_level,
     has_clear_preference,
@@ -12,7 +13,6 @@ from rota.matching.scoring import (
     score_study_fields,
 )
 from rota.study_fields.schemas import Dimension
-from rota.study_fields.tables import read_table
 
 # Four answers from 1 to 5 give a multiple of 1/16.
 DIMENSION_SCORES = st.fixed_dictionaries(

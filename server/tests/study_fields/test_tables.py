@@ -1,11 +1,11 @@
 import pytest
 
+from rota.data.files import read_table
 from rota.study_fields.tables import (
     WEIGHT_SCALE,
     load_profiles,
     load_programme_fields,
     load_study_fields,
-    read_table,
 )
 
 
