@@ -25,9 +25,9 @@ DAILY_ADDRESS_LIMIT = RateLimit("daily_codes_per_address", 20, timedelta(days=1)
 CLIENT_IP_LIMIT = RateLimit("codes_per_client_ip", 600, timedelta(minutes=15))
 
 HASHER = CryptContext(
-    schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1
+    schemes=["argon2"], argon2__memory_cost=9 * 1024, argon2__rounds=4, argon2__parallelism=1
 )
-# Each hash allocates 19 MiB, so the pool size bounds the memory of a burst of sign-ins.
+# Each hash allocates 9 MiB, so the pool size bounds the memory of a burst of sign-ins.
 HASH_POOL = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
 
 
