@@ -18,7 +18,7 @@ class RecordingPushGateway:
         # The number of next requests that fail after their messages are received.
         self.failure_count = 0
 
-    async def send(self, messages: Sequence[PushMessage]) -> dict[UUID, PushStatus]:
+    async def send_messages(self, messages: Sequence[PushMessage]) -> dict[UUID, PushStatus]:
         self.received.extend(messages)
         if self.failure_count > 0:
             self.failure_count -= 1
@@ -40,6 +40,6 @@ def create_push_gateway_app(gateway: RecordingPushGateway, api_key: str | None =
     ) -> PushResponse:
         if api_key is not None and authorization != f"Bearer {api_key}":
             raise UnauthorizedError("unauthorized", "The bearer token differs from api_key.")
-        return PushResponse(statuses=await gateway.send(body.messages))
+        return PushResponse(statuses=await gateway.send_messages(body.messages))
 
     return app

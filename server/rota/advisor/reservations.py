@@ -8,10 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rota.advisor.models import Reservation
 from rota.clock import get_now
-from rota.entitlements.access import Access, get_access
-from rota.errors import ConflictError, ForbiddenError
+from rota.entitlements.access import Access
+from rota.entitlements.quota import require_quota
+from rota.errors import ConflictError
 from rota.rate_limits.service import RateLimit, enforce_rate_limit
-from rota.users.service import lock_user
 
 EXPIRY_MARGIN = timedelta(seconds=30)
 ATTEMPT_LIMIT = RateLimit("advisor_attempts", max_requests=30, window=timedelta(minutes=15))
@@ -29,11 +29,8 @@ async def reserve_message(
     session: AsyncSession, user_id: UUID, reservation_id: UUID, timeout_seconds: float
 ) -> Access:
     """Reserve one message for a stream of at most `timeout_seconds`; return the user's access."""
-    await lock_user(session, user_id)
-    access = await get_access(session, user_id)
+    access = await require_quota(session, user_id)
     quota_left = access.quota_left
-    if quota_left <= 0:
-        raise ForbiddenError("quota", "The user has no advisor messages left.")
     now = get_now()
     active_count = await session.execute(COUNT_ACTIVE, {"user_id": user_id, "now": now})
     if active_count.scalar_one() >= quota_left:

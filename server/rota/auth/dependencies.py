@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from rota.auth.tokens import decode_auth_session_id, get_session_user
@@ -10,6 +10,10 @@ from rota.resources import AppResources, DatabaseSession
 from rota.users.models import User
 
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+def get_client_ip(request: Request) -> str:
+    return request.client.host if request.client else ""
 
 
 async def get_auth_session_id(credentials: Credentials, resources: AppResources) -> UUID:

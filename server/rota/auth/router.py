@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Request
 
 from rota.auth import codes, service, tokens
-from rota.auth.dependencies import AuthSessionId
+from rota.auth.dependencies import AuthSessionId, get_client_ip
 from rota.auth.models import CodePurpose
 from rota.auth.schemas import CodeRequest, CodeVerification, GoogleSignIn, SessionToken
 from rota.resources import AppResources, DatabaseSession
@@ -20,7 +20,7 @@ async def start_auth_session(
 
 @router.post("/code", status_code=204)
 async def request_code(body: CodeRequest, request: Request, resources: AppResources) -> None:
-    client_ip = request.client.host if request.client else ""
+    client_ip = get_client_ip(request)
     await codes.send_code(resources, body.email, CodePurpose.APP, body.language, client_ip)
 
 

@@ -21,7 +21,7 @@ async def verify_google_token(resources: Resources, id_token: str) -> GoogleIden
     verifier = resources.integrations.google_verifier
     if verifier is None:
         raise UnavailableError("google_unavailable", "GOOGLE_CLIENT_IDS is not configured.")
-    return await verifier.verify(id_token)
+    return await verifier.verify_token(id_token)
 
 
 async def get_or_link_google_user(

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from rota.auth.dependencies import CurrentUser
-from rota.bookings import service
+from rota.bookings import cancellation, service
 from rota.bookings.schemas import BookingInput, BookingItem, BookingList
 from rota.integrations.turn import require_ice_provider
 from rota.resources import AppResources, DatabaseSession
@@ -29,5 +29,5 @@ async def book_slot(
 @router.delete("/{booking_id}", status_code=204)
 async def cancel_booking(booking_id: UUID, user: CurrentUser, session: DatabaseSession) -> None:
     """The student cancels, or the mentor declines."""
-    await service.cancel_own_booking(session, user.id, booking_id)
+    await cancellation.cancel_own_booking(session, user.id, booking_id)
     await session.commit()

@@ -1,21 +1,17 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from rota.bookings.lifecycle import (
-    cancel_booking,
-    has_participant,
-    lock_own_booking,
-    queue_booking_mails,
-)
+from rota.bookings.credit import list_unused_pass_ids
+from rota.bookings.lifecycle import has_participant, queue_booking_mails
 from rota.bookings.models import Booking, BookingState
 from rota.bookings.schemas import BookingItem, BookingList
 from rota.clock import get_now
-from rota.entitlements.access import Access, get_access, require_pass
+from rota.entitlements.access import get_access, require_pass
 from rota.errors import ConflictError, NotFoundError
 from rota.mentors.directory import IS_MENTOR_VISIBLE
 from rota.mentors.models import Mentor, Slot
@@ -27,9 +23,6 @@ HISTORY_PERIOD = timedelta(days=30)
 # Each booking and each cancellation sends the mentor an e-mail.
 BOOKING_RATE_LIMIT = RateLimit("booking", max_requests=10, window=timedelta(days=1))
 
-SELECT_USED_PASS_IDS = select(Booking.entitlement_id).where(
-    Booking.entitlement_id.in_(bindparam("pass_ids", expanding=True))
-)
 SELECT_BOOKINGS = (
     select(Booking)
     .options(
@@ -67,15 +60,6 @@ def build_booking_item(booking: Booking, user_id: UUID) -> BookingItem:
         cancellable_until=booking.cancellable_until,
         state=booking.state,
     )
-
-
-async def list_unused_pass_ids(session: AsyncSession, access: Access) -> list[UUID]:
-    """Return the ids of the active passes that still have their call, oldest first."""
-    pass_ids = [active_pass.id for active_pass in access.active_passes]
-    if not pass_ids:
-        return []
-    used_ids = set(await session.scalars(SELECT_USED_PASS_IDS, {"pass_ids": pass_ids}))
-    return [pass_id for pass_id in pass_ids if pass_id not in used_ids]
 
 
 async def list_bookings(session: AsyncSession, user_id: UUID) -> BookingList:
@@ -118,38 +102,3 @@ async def book_slot(session: AsyncSession, user_id: UUID, slot_id: UUID) -> Book
         raise ConflictError("slot_taken", f"Slot {slot_id} is already booked.") from error
     queue_booking_mails(session, booking, "booking_confirmed")
     return build_booking_item(booking, user_id)
-
-
-async def cancel_as_student(session: AsyncSession, booking: Booking) -> None:
-    if get_now() > booking.cancellable_until:
-        raise ConflictError(
-            "cancellation_too_late",
-            f"Booking {booking.id} was cancellable until {booking.cancellable_until}.",
-        )
-    await cancel_booking(session, booking, cause="student")
-
-
-async def decline_as_mentor(session: AsyncSession, booking: Booking) -> None:
-    # A cancelled booking is not listed, so the student could no longer report the call.
-    if booking.has_connected:
-        raise ConflictError("call_started", f"The call of booking {booking.id} has started.")
-    slot_id = booking.slot_id
-    await cancel_booking(session, booking, cause="mentor")
-    await session.execute(delete(Slot).where(Slot.id == slot_id))
-
-
-async def cancel_own_booking(session: AsyncSession, user_id: UUID, booking_id: UUID) -> None:
-    """Cancel as the student or decline as the mentor. A repeated request has no effect."""
-    # A decline deletes the slot, so it locks the mentor first, as `book_slot` does.
-    await session.get(Mentor, user_id, with_for_update=True)
-    booking = await lock_own_booking(session, user_id, booking_id)
-    if booking is None:
-        raise NotFoundError("booking_not_found", f"The user has no booking {booking_id}.")
-    if booking.state == BookingState.CANCELLED:
-        return
-    if booking.state != BookingState.BOOKED:
-        raise ConflictError("call_started", f"Booking {booking_id} has state {booking.state}.")
-    if booking.mentor_id == user_id:
-        await decline_as_mentor(session, booking)
-    else:
-        await cancel_as_student(session, booking)

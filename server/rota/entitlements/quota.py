@@ -6,7 +6,7 @@ from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rota.entitlements.access import PASS_MESSAGE_ALLOWANCE, get_access
+from rota.entitlements.access import PASS_MESSAGE_ALLOWANCE, Access, get_access
 from rota.entitlements.models import FreeMessageUsage
 from rota.errors import ForbiddenError
 from rota.users.service import lock_user
@@ -21,17 +21,22 @@ INCREMENT_FREE_USAGE = (
 )
 
 
+async def require_quota(session: AsyncSession, user_id: UUID) -> Access:
+    """Raise unless a message is left. The user stays locked until commit."""
+    await lock_user(session, user_id)
+    access = await get_access(session, user_id)
+    if access.quota_left <= 0:
+        raise ForbiddenError("quota", f"All {access.quota_allowance} advisor messages are used.")
+    return access
+
+
 async def charge_message(session: AsyncSession, user_id: UUID) -> int:
     """Count one message and return the quota left. The user stays locked until commit.
 
     Of overlapping passes, the one that expires first is charged first.
     """
-    await lock_user(session, user_id)
-    access = await get_access(session, user_id)
+    access = await require_quota(session, user_id)
     quota_left = access.quota_left
-    if quota_left <= 0:
-        raise ForbiddenError("quota", f"All {access.quota_allowance} advisor messages are used.")
-
     if access.has_pass:
         charged_pass = next(
             item

@@ -34,7 +34,7 @@ class GoogleIdentity:
 
 
 class IdentityVerifier(Protocol):
-    async def verify(self, id_token: str) -> GoogleIdentity: ...
+    async def verify_token(self, id_token: str) -> GoogleIdentity: ...
 
 
 class KeySetResponse(BaseModel):
@@ -87,7 +87,7 @@ class GoogleVerifier:
         self._client_ids = settings.google_client_ids
         self._key_cache = SigningKeyCache(settings.google_jwks_url)
 
-    async def verify(self, id_token: str) -> GoogleIdentity:
+    async def verify_token(self, id_token: str) -> GoogleIdentity:
         try:
             claims = jwt.decode(
                 id_token,

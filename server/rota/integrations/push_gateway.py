@@ -44,7 +44,7 @@ class PushResponse(ApiModel):
 
 
 class PushGateway(Protocol):
-    async def send(self, messages: Sequence[PushMessage]) -> dict[UUID, PushStatus]:
+    async def send_messages(self, messages: Sequence[PushMessage]) -> dict[UUID, PushStatus]:
         """Return the statuses by idempotency key, or raise UnavailableError."""
 
 
@@ -54,10 +54,10 @@ class HttpPushGateway:
         headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
         self._url = str(settings.push_gateway_url)
         self._timeout_seconds = timeout_seconds
-        # httpx times each read separately, so `send` times the whole request instead.
+        # httpx times each read separately, so `send_messages` times the whole request.
         self._client = httpx.AsyncClient(headers=headers, timeout=None)
 
-    async def send(self, messages: Sequence[PushMessage]) -> dict[UUID, PushStatus]:
+    async def send_messages(self, messages: Sequence[PushMessage]) -> dict[UUID, PushStatus]:
         body = PushRequest(messages=messages).model_dump(mode="json")
         try:
             async with asyncio.timeout(self._timeout_seconds):

@@ -74,7 +74,8 @@ def rank_candidates(
 ) -> list[Candidate]:
     """Sort by exact score, those inside `exam_field` first. Both sorts are stable."""
     candidates = index_candidates(catalogue)[stage, exam_field if stage == Stage.LYCEUM else None]
-    ranking = sorted(candidates, key=lambda item: -scores[item.study_field].exact_score)
+    exact_scores = {study_field: score.exact_score for study_field, score in scores.items()}
+    ranking = sorted(candidates, key=lambda item: exact_scores[item.study_field], reverse=True)
     ranking.sort(key=attrgetter("is_in_exam_field"), reverse=True)
     return ranking
 

@@ -51,7 +51,7 @@ async def reject_application(
     queue_mail(session, user, "application_rejected", {"reason": reason})
 
 
-async def suspend_mentor(session: AsyncSession, resources: Resources, user_id: UUID) -> None:
+async def suspend_mentor(session: AsyncSession, user_id: UUID) -> None:
     """Remove the mentor's role and slots, and cancel their calls, including one in progress."""
     user, application = await lock_application(session, user_id, MentorStatus.APPROVED)
     application.status = MentorStatus.SUSPENDED

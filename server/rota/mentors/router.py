@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Form, UploadFile
 
 from rota.auth.dependencies import CurrentUser
-from rota.bookings.service import list_unused_pass_ids
+from rota.bookings.credit import list_unused_pass_ids
 from rota.entitlements.access import require_pass
 from rota.mentors import applications, blocks, directory, slots
 from rota.mentors.proofs import MAX_PROOF_BYTES

@@ -58,7 +58,9 @@ async def send_push_batch(
     gateway: PushGateway, session_factory: SessionFactory, reminders: list[OutgoingReminder]
 ) -> list[UUID]:
     try:
-        statuses = await gateway.send([build_push_message(reminder) for reminder in reminders])
+        statuses = await gateway.send_messages(
+            [build_push_message(reminder) for reminder in reminders]
+        )
     except UnavailableError as error:
         logger.error("%d reminders are postponed. %s", len(reminders), error.message)
         statuses = {}

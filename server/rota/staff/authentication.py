@@ -11,6 +11,7 @@ from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
 
 from rota.auth.codes import consume_code, send_code
+from rota.auth.dependencies import get_client_ip
 from rota.auth.models import CodePurpose
 from rota.auth.schemas import CodeRequest, CodeVerification
 from rota.clock import get_now
@@ -36,7 +37,7 @@ async def request_staff_code(request: Request) -> Response:
     try:
         email = CodeRequest.model_validate(dict(form)).email
         if is_staff_email(request, email):
-            client_ip = request.client.host if request.client else ""
+            client_ip = get_client_ip(request)
             resources = get_console_resources(request)
             await send_code(resources, email, CodePurpose.STAFF, Language.ENGLISH, client_ip)
         return await render_page(request, LOGIN_TEMPLATE, email=email, is_code_sent=True)

@@ -28,11 +28,10 @@ from wtforms.validators import (
 )
 
 from rota.clock import ATHENS
+from rota.imports.rows import MAX_YEAR, MIN_YEAR
 from rota.imports.tables import MAX_FILE_BYTES, TABLE_SUFFIXES
 from rota.study_fields.tables import load_study_fields
 
-MIN_YEAR = 2000
-MAX_YEAR = 2099
 MAX_TITLE_LENGTH = 300
 MAX_REASON_LENGTH = 500
 MAX_FILE_COUNT = 30

@@ -61,7 +61,7 @@ def verifier(running_issuer):
     ids=str,
 )
 async def test_verify_returns_the_identity_of_a_valid_token(issuer, verifier, claims):
-    identity = await verifier.verify(issuer.issue_token(**claims))
+    identity = await verifier.verify_token(issuer.issue_token(**claims))
 
     assert identity == GoogleIdentity("1001", "pupil@gmail.com", is_email_authoritative=True)
 
@@ -71,27 +71,27 @@ async def test_verify_returns_the_identity_of_a_valid_token(issuer, verifier, cl
 )
 async def test_verify_rejects_a_foreign_token(issuer, verifier, claims):
     with pytest.raises(UnauthorizedError):
-        await verifier.verify(issuer.issue_token(**claims))
+        await verifier.verify_token(issuer.issue_token(**claims))
 
 
 @pytest.mark.parametrize("claim", ["iss", "sub", "aud", "iat", "exp"])
 async def test_verify_requires_the_mandatory_claims(issuer, verifier, claim):
     with pytest.raises(UnauthorizedError):
-        await verifier.verify(issuer.issue_token(**{claim: None}))
+        await verifier.verify_token(issuer.issue_token(**{claim: None}))
 
 
 async def test_verify_rejects_an_expired_token(issuer, verifier):
     with pytest.raises(UnauthorizedError):
-        await verifier.verify(issuer.issue_token(exp=get_now() - timedelta(minutes=2)))
+        await verifier.verify_token(issuer.issue_token(exp=get_now() - timedelta(minutes=2)))
 
 
 async def test_verify_tolerates_clock_skew(issuer, verifier):
-    assert await verifier.verify(issuer.issue_token(iat=get_now() + timedelta(seconds=30)))
+    assert await verifier.verify_token(issuer.issue_token(iat=get_now() + timedelta(seconds=30)))
 
 
 async def test_verify_rejects_the_signature_of_another_key(issuer, verifier):
     with pytest.raises(UnauthorizedError):
-        await verifier.verify(issuer.issue_token(signing_key_id="second"))
+        await verifier.verify_token(issuer.issue_token(signing_key_id="second"))
 
 
 @pytest.mark.parametrize(
@@ -101,17 +101,19 @@ async def test_verify_rejects_another_algorithm(issuer, verifier, algorithm, key
     claims = jwt.decode(issuer.issue_token(), options={"verify_signature": False})
 
     with pytest.raises(UnauthorizedError):
-        await verifier.verify(jwt.encode(claims, key, algorithm, headers={"kid": issuer.key_id}))
+        await verifier.verify_token(
+            jwt.encode(claims, key, algorithm, headers={"kid": issuer.key_id})
+        )
 
 
 @pytest.mark.parametrize("id_token", ["x", "a.b.c", "e30.e30.", "κωδικός"])
 async def test_verify_rejects_a_malformed_token(issuer, verifier, id_token):
     with pytest.raises(UnauthorizedError):
-        await verifier.verify(id_token)
+        await verifier.verify_token(id_token)
 
 
 async def test_verify_reports_a_missing_email(issuer, verifier):
-    identity = await verifier.verify(issuer.issue_token(email=None, email_verified=None))
+    identity = await verifier.verify_token(issuer.issue_token(email=None, email_verified=None))
 
     assert identity.email is None
 
@@ -131,11 +133,11 @@ async def test_google_is_authoritative_for_gmail_and_verified_workspace_addresse
 ):
     id_token = issuer.issue_token(email=email, email_verified=email_verified, hd=hosted_domain)
 
-    assert (await verifier.verify(id_token)).is_email_authoritative is expected
+    assert (await verifier.verify_token(id_token)).is_email_authoritative is expected
 
 
 async def test_concurrent_verifications_load_the_keys_once(issuer, verifier):
-    await asyncio.gather(*(verifier.verify(issuer.issue_token()) for _ in range(10)))
+    await asyncio.gather(*(verifier.verify_token(issuer.issue_token()) for _ in range(10)))
 
     assert issuer.request_count == 1
 
@@ -147,28 +149,28 @@ async def test_concurrent_verifications_load_the_keys_once(issuer, verifier):
 async def test_keys_are_cached_for_their_max_age(
     issuer, verifier, time_machine, elapsed, expected_request_count
 ):
-    await verifier.verify(issuer.issue_token())
+    await verifier.verify_token(issuer.issue_token())
     time_machine.move_to(get_now() + elapsed)
 
-    await verifier.verify(issuer.issue_token())
+    await verifier.verify_token(issuer.issue_token())
 
     assert issuer.request_count == expected_request_count
 
 
 async def test_a_rotated_key_is_loaded_before_the_cache_expires(issuer, verifier, time_machine):
-    await verifier.verify(issuer.issue_token())
+    await verifier.verify_token(issuer.issue_token())
     issuer.key_id = "second"
     time_machine.move_to(get_now() + MIN_RELOAD_INTERVAL)
 
-    assert await verifier.verify(issuer.issue_token())
+    assert await verifier.verify_token(issuer.issue_token())
 
 
 async def test_an_unknown_key_causes_no_reload_within_a_minute(issuer, verifier):
-    await verifier.verify(issuer.issue_token())
+    await verifier.verify_token(issuer.issue_token())
     issuer.key_id = "second"
 
     with pytest.raises(UnauthorizedError):
-        await verifier.verify(issuer.issue_token())
+        await verifier.verify_token(issuer.issue_token())
 
     assert issuer.request_count == 1
 
@@ -182,7 +184,7 @@ async def test_a_failed_key_load_is_an_outage(issuer, verifier, response):
     issuer.failure_response = response
 
     with pytest.raises(UnavailableError):
-        await verifier.verify(issuer.issue_token())
+        await verifier.verify_token(issuer.issue_token())
 
 
 async def test_a_stopped_key_server_is_an_outage(issuer):
@@ -190,25 +192,25 @@ async def test_a_stopped_key_server_is_an_outage(issuer):
         verifier = create_verifier(base_url)
 
     with pytest.raises(UnavailableError):
-        await verifier.verify(issuer.issue_token())
+        await verifier.verify_token(issuer.issue_token())
 
 
 async def test_cached_keys_are_used_during_an_outage(issuer, verifier, time_machine):
-    await verifier.verify(issuer.issue_token())
+    await verifier.verify_token(issuer.issue_token())
     issuer.failure_response = Response(status_code=500)
     time_machine.move_to(get_now() + MIN_RELOAD_INTERVAL)
 
-    assert await verifier.verify(issuer.issue_token())
+    assert await verifier.verify_token(issuer.issue_token())
 
 
 async def test_verification_resumes_after_an_outage(issuer, verifier, time_machine):
     issuer.failure_response = Response(status_code=500)
     with pytest.raises(UnavailableError):
-        await verifier.verify(issuer.issue_token())
+        await verifier.verify_token(issuer.issue_token())
     issuer.failure_response = None
     time_machine.move_to(get_now() + FAILED_RELOAD_INTERVAL)
 
-    assert await verifier.verify(issuer.issue_token())
+    assert await verifier.verify_token(issuer.issue_token())
 
 
 def test_no_verifier_is_created_without_client_ids(monkeypatch):

@@ -30,7 +30,7 @@ MESSAGE = PushMessage(
 
 async def send_message(url, **options):
     settings = PushGatewaySettings(push_gateway_url=url, push_gateway_api_key=API_KEY)
-    return await HttpPushGateway(settings, **options).send([MESSAGE])
+    return await HttpPushGateway(settings, **options).send_messages([MESSAGE])
 
 
 async def test_send_posts_the_documented_body():

@@ -103,7 +103,7 @@ def schedule_call(run_transaction, pass_holder, mentor_row):
 
 @pytest.fixture
 def apply_suspension(run_transaction, resources, mentor):
-    return lambda: run_transaction(suspend_mentor, resources, mentor.user.id)
+    return lambda: run_transaction(suspend_mentor, mentor.user.id)
 
 
 @pytest.fixture

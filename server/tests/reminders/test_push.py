@@ -143,7 +143,7 @@ async def test_token_registered_during_a_rejected_push_is_kept(
         await student.patch("/me", json={"pushToken": "new-token"})
         return {messages[0].idempotency_key: PushStatus.INVALID_TOKEN}
 
-    gateway.send = register_token_and_reject
+    gateway.send_messages = register_token_and_reject
 
     await run_jobs_at(day=13)
 

@@ -102,8 +102,7 @@ class MentorView(StaffView, model=Mentor):
     @expose("/suspend/{pk}", methods=["POST"])
     async def suspend_mentor(self, request: Request) -> Response:
         mentor = await self.get_object_for_details(request)
-        resources = get_console_resources(request)
         async with begin_transaction(request) as session:
-            await moderation.suspend_mentor(session, resources, mentor.user_id)
+            await moderation.suspend_mentor(session, mentor.user_id)
             log_mentor_action(session, request, StaffAction.SUSPENDED_MENTOR, mentor)
         return self.redirect_to_list(request, "Mentor suspended. Their calls are cancelled.")
