@@ -1,7 +1,3 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
-
-const [nodeModulesPattern, ...otherIgnorePatterns] = transformIgnorePatterns;
-
 function createPlatformProject(platform) {
   return {
     displayName: platform,
@@ -9,10 +5,6 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/tests/screens'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
-    transformIgnorePatterns: [
-      nodeModulesPattern.replace('(?!(', '(?!(@shopify/flash-list|'),
-      ...otherIgnorePatterns,
-    ],
   };
 }
 

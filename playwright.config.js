@@ -60,6 +60,12 @@ module.exports = defineConfig({
       testIgnore: '**/screenshots/**',
       use: { locale: 'en', viewport: VIEWPORTS[0] },
     },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks',
+      timeout: 300_000,
+      use: { locale: 'en', viewport: VIEWPORTS[0] },
+    },
     ...screenshotProjects,
   ],
   webServer: [

@@ -3,7 +3,7 @@ const { readFileSync, statSync } = require('node:fs');
 const path = require('node:path');
 
 const BUILD_DIRECTORY = path.join(__dirname, '..', 'build');
-const MAX_BUNDLE_BYTES = 5_000_000;
+const MAX_BUNDLE_BYTES = 5 * 1024 * 1024;
 // Three weights of Manrope, and Ionicons.
 const EXPECTED_FONT_COUNT = 4;
 
@@ -19,7 +19,7 @@ function listProblems(platform) {
     (source) => !source.includes('node_modules/'),
   );
   console.log(
-    `${platform}: ${(byteCount / 1e6).toFixed(2)} MB, ${fontCount} fonts, ${ownModules.length} own modules`,
+    `${platform}: ${byteCount} bytes, ${fontCount} fonts, ${ownModules.length} own modules`,
   );
 
   const problems = ownModules

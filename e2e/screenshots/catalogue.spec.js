@@ -55,7 +55,7 @@ test('programmes and compare with a pass', async ({ app, capture, t }) => {
     await app.goBack();
   }
   await app.openProgramme('0333');
-  await capture('programme', app.getText(t('careers.grossMonthly')));
+  await capture('programme', app.getText('2022'));
   await capture('programme-unlocked', app.getText(t('careers.grossMonthly')), FULL_PAGE);
   await app.goBack();
   await addToCompare(app, ['0295', '0333', '0231']);

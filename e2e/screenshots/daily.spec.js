@@ -43,7 +43,7 @@ test('advisor', async ({ app, capture, t }) => {
   await capture('advisor', app.getByTestId('attached-programme'));
   await app.getButton(t('advisor.starters.lyceum')).click();
   await capture('advisor-no-quota', app.getText(t('errors.quota')));
-  await app.getButton(t('help.title')).click();
+  await app.getButton(t('help.button')).click();
   await capture('advisor-help', app.getText('1018'));
 });
 

@@ -12,6 +12,11 @@ function measureHiddenHeight() {
   return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
 }
 
+function revealElement(element) {
+  const { top, bottom } = element.getBoundingClientRect();
+  if (bottom < 0 || top > window.innerHeight) element.scrollIntoView({ block: 'center' });
+}
+
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
@@ -25,7 +30,7 @@ export const test = base.extend({
     await provide(async (name, locator, { isFullPage } = {}) => {
       const path = `screenshots/${project.name.replace('screenshots-', '')}/${name}.png`;
       await expect(locator.first()).toBeVisible();
-      await locator.first().evaluate((element) => element.scrollIntoViewIfNeeded());
+      await locator.first().evaluate(revealElement);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       if (isFullPage) {
         const height = Math.min(

@@ -6,8 +6,11 @@ import { listSpellings, removeEnding, spellPhonetically, splitWords } from './se
 
 export const MAX_QUERY_LENGTH = 100;
 const MIN_WORD_LENGTH = 3;
-const MIN_TYPO_LENGTH = 4;
-const MIN_DIGRAPH_TYPO_LENGTH = 7;
+// One mistyped letter changes two sounds when it splits or forms a digraph.
+const TYPO_TOLERANCES = [
+  { maxDistance: 1, minWordLength: 4 },
+  { maxDistance: 2, minWordLength: 6 },
+];
 
 // A word scores the weight of the best property that it matches. BM25 is unsuitable here: it
 // ranks a rare alias or a repeated word above an exact name.
@@ -15,12 +18,12 @@ const WEIGHTS = {
   name: 4,
   leadingNameWord: 1,
   wholeName: 1.5,
-  city: 4,
+  city: 5.2,
   alias: 4.7,
   institution: 2,
   studyField: 1,
 };
-const PREFIX_FACTOR = 0.7;
+const PARTIAL_MATCH_FACTOR = 0.7;
 const TYPE_FACTORS = { department: 1, vocational_institute: 0.6, masters: 0.5 };
 
 const STOP_WORDS = new Set(
@@ -70,40 +73,67 @@ function listTranspositions(word) {
   );
 }
 
-function listWordTerms(word) {
-  const spellings = listSpellings(word);
+function addStems(spellings) {
   return [...new Set([...spellings, ...spellings.map(removeEnding)])];
 }
 
-/** Returns the score of each programme that matches `word`. A typo is assumed only if none does. */
+function addPostings(scores, postings, factor) {
+  postings?.forEach((weight, programmeIndex) =>
+    keepMaximum(scores, programmeIndex, weight * factor),
+  );
+}
+
+/** Returns the score of each programme that has `word`, in any ending, or a word that starts with it. */
 function scoreWord(index, word) {
   const scores = new Map();
-  const addPostings = (postings, factor) =>
-    postings?.forEach((weight, programmeIndex) =>
-      keepMaximum(scores, programmeIndex, weight * factor),
-    );
-  const terms = listWordTerms(word);
-  const addSimilarTerms = (maxDistance) =>
-    terms.forEach((term) =>
-      index.fuzzyGet(term, maxDistance).forEach(([postings]) => addPostings(postings, 1)),
-    );
-
-  for (const term of terms) {
-    addPostings(index.get(term), 1);
+  const spellings = listSpellings(word);
+  for (const term of addStems(spellings)) {
+    addPostings(scores, index.get(term), 1);
     // A short stem is not a prefix: ΕΚΠΑ must not find «Εκπαίδευσης».
-    if (term.length > MIN_WORD_LENGTH || listSpellings(word).includes(term)) {
-      for (const postings of index.atPrefix(term).values()) addPostings(postings, PREFIX_FACTOR);
+    if (term.length > MIN_WORD_LENGTH || spellings.includes(term)) {
+      for (const postings of index.atPrefix(term).values())
+        addPostings(scores, postings, PARTIAL_MATCH_FACTOR);
     }
   }
-  if (scores.size === 0 && word.length >= MIN_TYPO_LENGTH) {
-    listTranspositions(word)
-      .flatMap(listWordTerms)
-      .forEach((term) => addPostings(index.get(term), 1));
-    addSimilarTerms(1);
-  }
-  // One mistyped letter changes two sounds when it splits a digraph.
-  if (scores.size === 0 && word.length >= MIN_DIGRAPH_TYPO_LENGTH) addSimilarTerms(2);
   return scores;
+}
+
+function scoreMistypedWord(index, word, { maxDistance, minWordLength }) {
+  const scores = new Map();
+  if (word.length < minWordLength) return scores;
+  for (const term of addStems(listTranspositions(word).map(spellPhonetically))) {
+    addPostings(scores, index.get(term), 1);
+  }
+  for (const term of addStems(listSpellings(word)).filter(
+    ({ length }) => length > maxDistance + 1,
+  )) {
+    for (const [similarTerm, [postings]] of index.fuzzyGet(term, maxDistance)) {
+      // The first letter is seldom the mistyped one.
+      addPostings(scores, postings, similarTerm[0] === term[0] ? 1 : PARTIAL_MATCH_FACTOR);
+    }
+  }
+  return scores;
+}
+
+/** Returns `[programmeIndex, total score]` for the programmes that every word matches. */
+function intersectScores(wordScores) {
+  return [...(wordScores[0]?.keys() ?? [])]
+    .filter((key) => wordScores.every((scores) => scores.has(key)))
+    .map((key) => [key, wordScores.reduce((sum, scores) => sum + scores.get(key), 0)]);
+}
+
+/** Assumes a typo only in a word that matches nothing, and the smallest that gives a result. */
+function scoreQuery(index, words) {
+  const exactScores = words.map((word) => scoreWord(index, word));
+  for (const tolerance of TYPO_TOLERANCES) {
+    const results = intersectScores(
+      exactScores.map((scores, wordIndex) =>
+        scores.size > 0 ? scores : scoreMistypedWord(index, words[wordIndex], tolerance),
+      ),
+    );
+    if (results.length > 0) return results;
+  }
+  return [];
 }
 
 /** Drops stop words, and a short last word, which would empty the list between keystrokes. */
@@ -127,18 +157,10 @@ export function createSearch(catalogue) {
   );
 
   return function searchProgrammes(query) {
-    const wordScores = [];
-    for (const word of listQueryWords(query)) {
-      wordScores.push(scoreWord(index, word));
-      if (wordScores.at(-1).size === 0) return [];
-    }
-    return [...(wordScores[0]?.keys() ?? [])]
-      .filter((programmeIndex) => wordScores.every((scores) => scores.has(programmeIndex)))
-      .map((programmeIndex) => ({
+    return scoreQuery(index, listQueryWords(query))
+      .map(([programmeIndex, score]) => ({
         programme: programmes[programmeIndex],
-        score:
-          priors[programmeIndex] *
-          wordScores.reduce((sum, scores) => sum + scores.get(programmeIndex), 0),
+        score: score * priors[programmeIndex],
       }))
       .sort((first, second) => second.score - first.score)
       .map(({ programme }) => programme);

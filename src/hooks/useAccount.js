@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { deleteAccount, getAccount, getAccountExport, patchAccount } from '../api/account';
 import { revokeToken } from '../api/auth';
 import { useAction } from './useAction';
-import { useApiQuery } from './useApi';
+import { useApiAction, useApiQuery } from './useApi';
 import { useAccountScope, useServices } from './useScope';
 
 export function useAccountQuery() {
@@ -25,9 +25,13 @@ export function useAccountRequest() {
   );
 }
 
-export function useUpdateAccount() {
+/** `dependentQueryNames` are the queries whose responses depend on the changed properties. */
+export function useUpdateAccount(dependentQueryNames = []) {
   const sendAccountRequest = useAccountRequest();
-  return useAction((changes) => sendAccountRequest(patchAccount, changes));
+  return useApiAction(
+    (_, changes) => sendAccountRequest(patchAccount, changes),
+    dependentQueryNames,
+  );
 }
 
 export function useExportAccount() {

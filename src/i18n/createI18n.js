@@ -1,6 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
-
 import { createInstance } from 'i18next';
 
 import el from './el.json';
@@ -8,6 +5,7 @@ import en from './en.json';
 
 export const LANGUAGES = ['el', 'en'];
 
+// Without Intl.PluralRules, as on Hermes, i18next uses a one/other rule that suits both languages.
 export function createI18n(language) {
   const i18n = createInstance();
   i18n.init({

@@ -5,16 +5,7 @@ import { AdvisorNotice } from '../components/advisor/AdvisorNotice';
 import { Composer } from '../components/advisor/Composer';
 import { Conversation } from '../components/advisor/Conversation';
 import { Helplines } from '../components/advisor/Helplines';
-import {
-  Banner,
-  IconButton,
-  QueryView,
-  ScreenFrame,
-  Sheet,
-  Stack,
-  Tag,
-  Text,
-} from '../components/common';
+import { Banner, Button, QueryView, ScreenFrame, Sheet, Stack, Text } from '../components/common';
 import { useAdvisor, useAdvisorNotice } from '../hooks/useAdvisor';
 import { useLocale } from '../hooks/useLocale';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
@@ -58,18 +49,15 @@ export function AdvisorScreen({ navigation, route }) {
     <ScreenFrame
       isRoot
       title={t('tabs.Advisor')}
+      subtitle={history.data && t('advisor.left', { count: history.data.quotaLeft })}
       actions={
-        <>
-          {history.data && (
-            <Tag tone="header" label={t('advisor.left', { count: history.data.quotaLeft })} />
-          )}
-          <IconButton
-            icon="heart-circle-outline"
-            color="onHeader"
-            label={t('help.title')}
-            onPress={helpSheet.open}
-          />
-        </>
+        <Button
+          variant="header"
+          isCompact
+          icon="heart-outline"
+          label={t('help.button')}
+          onPress={helpSheet.open}
+        />
       }
     >
       <KeyboardAvoidingView behavior="padding" style={styles.body}>

@@ -51,6 +51,7 @@ export function ProgrammeScreen({ navigation, route }) {
     <Screen
       actions={<ProgrammeActions programme={programme} />}
       hero={<ProgrammeHero programme={programme} />}
+      scrolledTitle={getProgrammeName(programme)}
       queries={[catalogue]}
       tray={<CompareTray />}
       footer={

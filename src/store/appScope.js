@@ -1,5 +1,4 @@
 import { createHttpClient } from '../api/client';
-import { createI18n } from '../i18n/createI18n';
 import { openPersistedStore } from './persistedStore';
 
 /** Loads the state that belongs to the device rather than to an account. */
@@ -12,10 +11,11 @@ export async function openAppScope(services) {
     }),
   ]);
 
-  const resolveLanguage = ({ language }) =>
-    language === 'system' ? services.getDeviceLanguage() : language;
-  const i18n = createI18n(resolveLanguage(preferenceStore.getState()));
-  preferenceStore.subscribe((preferences) => i18n.changeLanguage(resolveLanguage(preferences)));
-
-  return { services, authStore, preferenceStore, i18n, anonymousHttp: createHttpClient(services) };
+  return {
+    services,
+    authStore,
+    preferenceStore,
+    deviceLanguage: services.getDeviceLanguage(),
+    anonymousHttp: createHttpClient(services),
+  };
 }

@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { noop, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { isRejection } from '../domain/errors';
 
@@ -25,10 +25,12 @@ export async function openQueryClient(storage) {
     },
   });
 
-  await persister.restoreQueries(queryClient);
+  // The server can replace every cached value, so a full or unreadable storage must not stop the app.
+  await persister.restoreQueries(queryClient).catch(noop);
   await queryClient.invalidateQueries();
   queryCache.subscribe(({ action, query }) => {
-    if (action?.type === 'success' && !query.meta?.isTransient) persister.persistQuery(query);
+    if (action?.type === 'success' && !query.meta?.isTransient)
+      persister.persistQuery(query).catch(noop);
   });
   return queryClient;
 }

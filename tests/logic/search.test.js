@@ -60,6 +60,6 @@ it.each(['νοσηλευτική αθήνα', 'nosileftiki athina'])(
   },
 );
 
-it.each(['qqzzqq', '(*', '__proto__'])('finds nothing for %j', (query) => {
+it.each(['qqzzqq', 'zzzzqq', '(*', '__proto__'])('finds nothing for %j', (query) => {
   expect(searchIds(query)).toEqual([]);
 });

@@ -34,3 +34,17 @@ it('defines every key that the source names literally', () => {
   expect(keys).toContain('common.back');
   expect(keys.filter((key) => !i18n.exists(key, { count: 2 }))).toEqual([]);
 });
+
+it('selects plural forms without Intl.PluralRules', () => {
+  const pluralRules = jest.spyOn(Intl, 'PluralRules').mockImplementation(() => {
+    throw new TypeError('Intl.PluralRules is not a constructor');
+  });
+  const { t } = createI18n('el');
+
+  expect([0, 1, 2].map((count) => t('home.dueIn', { count }))).toEqual([
+    'σήμερα',
+    'αύριο',
+    'σε 2 ημ.',
+  ]);
+  pluralRules.mockRestore();
+});

@@ -68,7 +68,7 @@ it('dials a helpline while offline', async () => {
   const { services, setOnline } = await openAdvisor();
   await setOnline(false);
 
-  await pressButton('Need help?');
+  await pressButton('Get help');
   await pressButton('1018');
 
   expect(services.openUrl).toHaveBeenCalledWith('tel:1018');

@@ -57,3 +57,15 @@ it('stays signed in when account deletion fails', async () => {
 
   expect(screen.getByText(/We could not connect/)).toBeOnTheScreen();
 });
+
+it('reloads the matches after the exam field changes', async () => {
+  const { server } = await renderApp();
+  await openTab('Profile');
+  await pressButton('My details');
+  server.requests.length = 0;
+
+  await pressRole('radio', 'Field 3');
+  await pressButton('Save');
+
+  expect(server.listBodies('GET /matches')).toHaveLength(1);
+});

@@ -81,8 +81,7 @@ export async function renderApp({
 /** Presses the last element whose name starts with `label`, or matches it if it is a RegExp. */
 export async function pressRole(role, label) {
   // Testing Library counts the glyph of a hidden icon as part of the name.
-  const name =
-    typeof label === 'string' ? new RegExp(`^[\\p{Co} ]*${label.replace('?', '\\?')}`, 'u') : label;
+  const name = typeof label === 'string' ? new RegExp(`^[\\p{Co} ]*${label}`, 'u') : label;
   await fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
   await flushUpdates();
 }

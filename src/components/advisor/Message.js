@@ -4,19 +4,26 @@ import { findProgrammes } from '../../domain/catalogue';
 import { getLatestCutoff } from '../../domain/cutoffs';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useLocale } from '../../hooks/useLocale';
+import { useToggle } from '../../hooks/useToggle';
 import { useStyles } from '../../styles/AdvisorStyles';
 import { useTheme } from '../../styles/themeContext';
-import { Card, ListCard, Row, Stack, Text } from '../common';
+import { Button, Card, ListCard, Row, Stack, Text } from '../common';
 import { ProgrammeRow } from '../programme/ProgrammeRow';
 import { Helplines } from './Helplines';
+
+// More cards would push the reply off the screen.
+const COLLAPSED_CARD_COUNT = 2;
 
 function AttachedProgrammes({ programmeIds }) {
   const { t, formatNumber } = useLocale();
   const programmes = findProgrammes(useCatalogue().data, programmeIds);
+  const expansion = useToggle();
+  const shownProgrammes = expansion.isOpen ? programmes : programmes.slice(0, COLLAPSED_CARD_COUNT);
+  const hiddenCount = programmes.length - shownProgrammes.length;
   if (programmes.length === 0) return null;
   return (
     <ListCard>
-      {programmes.map((programme) => {
+      {shownProgrammes.map((programme) => {
         const cutoff = getLatestCutoff(programme);
         return (
           <ProgrammeRow
@@ -33,6 +40,15 @@ function AttachedProgrammes({ programmeIds }) {
           </ProgrammeRow>
         );
       })}
+      {hiddenCount > 0 && (
+        <Button
+          variant="link"
+          isCompact
+          icon="chevron-down"
+          label={t('advisor.moreProgrammes', { count: hiddenCount })}
+          onPress={expansion.open}
+        />
+      )}
     </ListCard>
   );
 }

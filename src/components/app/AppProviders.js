@@ -1,6 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { AppState, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -23,9 +22,7 @@ export function AppProviders({ scope, children }) {
 
   return (
     <AppScopeContext value={scope}>
-      <I18nextProvider i18n={scope.i18n}>
-        <ThemeContext value={theme}>{children}</ThemeContext>
-      </I18nextProvider>
+      <ThemeContext value={theme}>{children}</ThemeContext>
     </AppScopeContext>
   );
 }

@@ -10,6 +10,7 @@ const VARIANTS = {
   primary: { background: 'primary', border: 'primary', content: 'onPrimary' },
   secondary: { background: 'surface', border: 'outline', content: 'text' },
   accent: { background: 'accent', border: 'accent', content: 'onAccent' },
+  header: { background: 'headerControl', border: 'transparent', content: 'onHeader' },
   danger: { background: 'dangerSurface', border: 'dangerSurface', content: 'danger' },
   link: { background: 'transparent', border: 'transparent', content: 'link' },
 };

@@ -7,7 +7,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { RADII, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { createStyleHook, useTheme } from '../../styles/themeContext';
 import { IconButton } from './Button';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
 export function HeroPanel({ style, children }) {
@@ -21,7 +21,7 @@ export function HeroPanel({ style, children }) {
 }
 
 /** A screen's fixed header. `isRoot` omits the back button; `isFlat` joins it to a HeroPanel. */
-export function HeroHeader({ title, isRoot, isFlat, actions, children }) {
+export function HeroHeader({ title, subtitle, isRoot, isFlat, actions, children }) {
   const styles = useStyles();
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -38,15 +38,21 @@ export function HeroHeader({ title, isRoot, isFlat, actions, children }) {
             onPress={() => navigation.goBack()}
           />
         )}
-        <Text
-          variant={isRoot ? 'title' : 'heading'}
-          color="accent"
-          role={title ? 'heading' : undefined}
-          numberOfLines={2}
-          grow
-        >
-          {title}
-        </Text>
+        <Stack grow>
+          <Text
+            variant={isRoot ? 'title' : 'heading'}
+            color="accent"
+            role={title ? 'heading' : undefined}
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+          {subtitle && (
+            <Text variant="captionStrong" color="onHeader">
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
         {actions}
       </Row>
       {children}

@@ -1,7 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { FlashList } from '@shopify/flash-list';
 import { use, useEffect, useRef, useState } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { FlatList, RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +12,7 @@ import { LastUpdated } from './QueryView';
 
 // Keeps a focused input's error and the button under it above the keyboard.
 const KEYBOARD_CLEARANCE = 112;
+const HERO_TITLE_HEIGHT = 48;
 
 function FormScrollView(props) {
   return <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />;
@@ -91,14 +91,21 @@ export function ScreenFrame({
 }
 
 /**
- * A scrolling screen. `hero` continues the header and scrolls with the content. `queries` enables
- * pull to refresh and the "Last updated" banner.
+ * A scrolling screen. `hero` continues the header and scrolls with the content; the header then
+ * shows `scrolledTitle`. `queries` enables pull to refresh and the "Last updated" banner.
  */
-export function Screen({ hero, queries = [], gap, children, ...frameProps }) {
+export function Screen({ hero, scrolledTitle, queries = [], gap, children, ...frameProps }) {
   const scrollProps = useScrollProps({ queries, hero, footer: frameProps.footer });
+  const [isScrolled, setIsScrolled] = useState(false);
+  const trackScroll = ({ nativeEvent }) =>
+    setIsScrolled(nativeEvent.contentOffset.y > HERO_TITLE_HEIGHT);
   return (
-    <ScreenFrame hasHero={Boolean(hero)} {...frameProps}>
-      <FormScrollView {...scrollProps}>
+    <ScreenFrame hasHero={Boolean(hero)} title={isScrolled && scrolledTitle} {...frameProps}>
+      <FormScrollView
+        onScroll={scrolledTitle && trackScroll}
+        scrollEventThrottle={16}
+        {...scrollProps}
+      >
         <ScreenContent hero={hero} queries={queries} gap={gap}>
           {children}
         </ScreenContent>
@@ -108,7 +115,7 @@ export function Screen({ hero, queries = [], gap, children, ...frameProps }) {
 }
 
 /**
- * A Screen whose `children` are followed by a virtualized list. `list` holds FlashList props, and
+ * A Screen whose `children` are followed by a virtualized list. `list` holds FlatList props, and
  * a change of `scrollResetKey` scrolls to the top.
  */
 export function ListScreen({
@@ -130,12 +137,14 @@ export function ListScreen({
 
   return (
     <ScreenFrame hasHero={Boolean(hero)} {...frameProps}>
-      <FlashList
+      <FlatList
         ref={listRef}
-        renderScrollComponent={FormScrollView}
+        renderScrollComponent={(props) => <FormScrollView {...props} />}
+        removeClippedSubviews={false}
         {...scrollProps}
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={6}
+        windowSize={7}
         ListHeaderComponent={
           <ScreenContent hero={hero} queries={queries}>
             {children}

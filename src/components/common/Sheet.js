@@ -153,6 +153,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexShrink: 1,
     borderTopLeftRadius: RADII.header,
     borderTopRightRadius: RADII.header,
+    boxShadow: `0 -1px 0 ${colors.outline}`,
     backgroundColor: colors.background,
   },
   tall: { flexGrow: 1 },

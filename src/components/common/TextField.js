@@ -85,7 +85,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}` },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   readOnly: { backgroundColor: colors.mutedSurface, borderColor: colors.outline },
   input: {
     flex: 1,

@@ -60,7 +60,7 @@ export function StudentForm({ submitLabel, onSaved, renderGuard }) {
   const { t } = useLocale();
   const today = getAthensDay(useNow());
   const { displayName, stage, schoolYear, examField, examYear, ageConfirmed } = useAccount();
-  const update = useUpdateAccount();
+  const update = useUpdateAccount(['matches', 'deadlines']);
   const savedAnswers = stage
     ? { stage, schoolYear, examField, examYear }
     : getStageDefaults('lyceum', today);
