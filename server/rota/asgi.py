@@ -1,5 +1,6 @@
 """The production entry point: `uvicorn rota.asgi:app`."""
 
+import gc
 import logging
 
 from rota.app import create_app
@@ -11,3 +12,5 @@ logging.basicConfig(level=logging.WARNING, format="%(asctime)s %(levelname)s %(n
 
 settings = Settings()
 app = create_app(settings, create_integrations(settings))
+# Start-up objects live until exit. Scanning them in every full collection would stall requests.
+gc.freeze()
