@@ -8,7 +8,7 @@ from fastapi import FastAPI
 from rota.account.router import router as account_router
 from rota.advisor.router import router as advisor_router
 from rota.auth.router import router as auth_router
-from rota.calls.router import router as calls_router
+from rota.bookings.router import router as bookings_router
 from rota.careers.router import router as careers_router
 from rota.catalogue.router import router as catalogue_router
 from rota.config import Settings
@@ -23,6 +23,8 @@ from rota.matching.router import router as matching_router
 from rota.mentors.router import router as mentors_router
 from rota.notifier import Notifier
 from rota.questionnaire.router import router as questionnaire_router
+from rota.reminders.router import router as reminders_router
+from rota.reports.router import router as reports_router
 from rota.resources import Resources
 from rota.reviews.router import router as reviews_router
 from rota.scheduler import Job, run_scheduler
@@ -44,9 +46,11 @@ ROUTERS = (
     careers_router,
     entitlements_router,
     advisor_router,
+    reminders_router,
     deadlines_router,
     mentors_router,
-    calls_router,
+    bookings_router,
+    reports_router,
     reviews_router,
     shortlist_router,
     sockets_router,

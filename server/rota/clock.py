@@ -10,3 +10,7 @@ def get_now() -> datetime:
 
 def get_athens_date() -> date:
     return datetime.now(ATHENS).date()
+
+
+def format_athens_time(value: datetime) -> str:
+    return value.astimezone(ATHENS).strftime("%d/%m/%Y, %H:%M")

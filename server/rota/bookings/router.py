@@ -8,7 +8,7 @@ from rota.bookings.schemas import BookingInput, BookingItem, BookingList
 from rota.integrations.turn import require_ice_provider
 from rota.resources import AppResources, DatabaseSession
 
-router = APIRouter(prefix="/bookings")
+router = APIRouter(prefix="/bookings", tags=["calls"])
 
 
 @router.get("")

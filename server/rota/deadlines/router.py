@@ -5,11 +5,9 @@ from fastapi import APIRouter
 from rota.auth.dependencies import CurrentUser
 from rota.deadlines import service
 from rota.deadlines.schemas import DeadlineInput, DeadlineItem, DeadlineList, DoneInput
-from rota.reminders.router import router as reminders_router
 from rota.resources import DatabaseSession
 
 router = APIRouter(tags=["deadlines"])
-router.include_router(reminders_router)
 
 
 @router.get("/deadlines")

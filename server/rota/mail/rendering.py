@@ -5,18 +5,12 @@ body is plain text with blank lines between paragraphs. `layout.html` wraps the 
 """
 
 from collections.abc import Mapping
-from datetime import datetime
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
-from rota.clock import ATHENS
+from rota.clock import format_athens_time
 from rota.integrations.smtp import Mail
 from rota.users.models import Language
-
-
-def format_athens_time(value: datetime) -> str:
-    return value.astimezone(ATHENS).strftime("%d/%m/%Y, %H:%M")
-
 
 ENVIRONMENT = Environment(
     loader=PackageLoader("rota.mail"),

@@ -2,7 +2,6 @@
 
 import asyncio
 import logging
-from contextlib import suppress
 from datetime import timedelta
 from pathlib import Path
 from uuid import uuid4
@@ -11,12 +10,11 @@ from fastapi import UploadFile
 from sqlalchemy import event, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rota.clock import get_now
 from rota.config import Settings
 from rota.errors import InvalidInputError, NotFoundError, UnavailableError
 from rota.mentors.models import Mentor, MentorStatus
 from rota.resources import Resources
-from rota.uploads import save_upload
+from rota.uploads import list_old_paths, save_upload
 
 logger = logging.getLogger(__name__)
 
@@ -75,20 +73,10 @@ def discard_proof(session: AsyncSession, settings: Settings, application: Mentor
     event.listen(session.sync_session, "after_commit", lambda _: delete_proof_file(path), once=True)
 
 
-def list_old_proof_paths(settings: Settings) -> list[Path]:
-    max_modified_time = (get_now() - MIN_ORPHAN_AGE).timestamp()
-    paths = []
-    for path in get_proof_directory(settings).glob("*"):
-        # Another process may delete the file after it is listed.
-        with suppress(FileNotFoundError):
-            if path.stat().st_mtime < max_modified_time:
-                paths.append(path)
-    return paths
-
-
 async def delete_orphaned_proofs(resources: Resources) -> None:
     """Delete the files that no application refers to, which a crashed process can leave."""
-    old_paths = await asyncio.to_thread(list_old_proof_paths, resources.settings)
+    directory = get_proof_directory(resources.settings)
+    old_paths = await asyncio.to_thread(list_old_paths, directory, MIN_ORPHAN_AGE)
     async with resources.session_factory() as session:
         pending_file_names = set(
             await session.scalars(

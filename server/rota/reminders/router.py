@@ -5,7 +5,7 @@ from rota.reminders import service
 from rota.reminders.schemas import ReminderIds, ReminderList
 from rota.resources import DatabaseSession
 
-router = APIRouter(prefix="/reminders")
+router = APIRouter(prefix="/reminders", tags=["deadlines"])
 
 
 @router.get("")

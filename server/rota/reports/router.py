@@ -5,7 +5,7 @@ from rota.reports import service
 from rota.reports.schemas import ReportInput
 from rota.resources import DatabaseSession
 
-router = APIRouter()
+router = APIRouter(tags=["reviews"])
 
 
 @router.post("/reports", status_code=204)

@@ -4,13 +4,11 @@ from fastapi import APIRouter
 
 from rota.auth.dependencies import CurrentUser
 from rota.entitlements.access import require_pass
-from rota.reports.router import router as reports_router
 from rota.resources import DatabaseSession
 from rota.reviews import service
 from rota.reviews.schemas import ReviewContent, ReviewList
 
 router = APIRouter(tags=["reviews"])
-router.include_router(reports_router)
 
 
 @router.get("/programmes/{programme_id}/reviews")

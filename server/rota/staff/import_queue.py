@@ -1,18 +1,18 @@
 """Runs uploaded catalogue imports in the background, one at a time across all processes."""
 
 import asyncio
-import shutil
-from contextlib import suppress
 from datetime import timedelta
-from pathlib import Path
-from uuid import UUID
 
 from sqlalchemy import func, select, update
 
 from rota.clock import get_now
-from rota.config import Settings
 from rota.imports.service import DeactivationError, ImportFileError, format_report, import_catalogue
 from rota.resources import Resources
+from rota.staff.import_files import (
+    delete_import_files,
+    delete_old_import_files,
+    get_import_directory,
+)
 from rota.staff.models import CatalogueImport, ImportStatus
 
 MAX_ATTEMPTS = 3
@@ -21,19 +21,6 @@ MAX_FILE_AGE = DECISION_TIMEOUT + timedelta(days=1)
 UNFINISHED_STATUSES = (ImportStatus.QUEUED, ImportStatus.RUNNING)
 UNDECIDED_STATUSES = (ImportStatus.READY_TO_APPLY, ImportStatus.NEEDS_CONFIRMATION)
 TRY_LOCK_QUEUE = select(func.pg_try_advisory_xact_lock(func.hashtext("staff_import_queue")))
-
-
-def get_imports_directory(settings: Settings) -> Path:
-    return settings.upload_directory / "imports"
-
-
-def get_import_directory(settings: Settings, import_id: UUID) -> Path:
-    return get_imports_directory(settings) / str(import_id)
-
-
-async def delete_import_files(settings: Settings, import_id: UUID) -> None:
-    directory = get_import_directory(settings, import_id)
-    await asyncio.to_thread(shutil.rmtree, directory, ignore_errors=True)
 
 
 async def claim_next_import(resources: Resources) -> CatalogueImport | None:
@@ -92,15 +79,6 @@ async def run_queued_imports(resources: Resources) -> None:
                 await delete_import_files(resources.settings, upload.id)
 
 
-def delete_old_import_files(settings: Settings) -> None:
-    max_modified_time = (get_now() - MAX_FILE_AGE).timestamp()
-    for directory in get_imports_directory(settings).glob("*"):
-        # Another process may delete the directory after it is listed.
-        with suppress(FileNotFoundError):
-            if directory.stat().st_mtime < max_modified_time:
-                shutil.rmtree(directory)
-
-
 async def discard_expired_imports(resources: Resources) -> None:
     """Discard undecided imports, and delete their files and any that a killed process left."""
     async with resources.session_factory.begin() as session:
@@ -112,4 +90,4 @@ async def discard_expired_imports(resources: Resources) -> None:
             )
             .values(status=ImportStatus.DISCARDED)
         )
-    await asyncio.to_thread(delete_old_import_files, resources.settings)
+    await asyncio.to_thread(delete_old_import_files, resources.settings, MAX_FILE_AGE)

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 
-from rota.clock import get_now
-from rota.mail.rendering import ENVIRONMENT, format_athens_time, render_mail
+from rota.clock import format_athens_time, get_now
+from rota.mail.rendering import ENVIRONMENT, render_mail
 from rota.users.models import Language
 
 

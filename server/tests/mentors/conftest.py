@@ -102,7 +102,7 @@ def schedule_call(run_transaction, pass_holder, mentor_row):
 
 
 @pytest.fixture
-def apply_suspension(run_transaction, resources, mentor):
+def apply_suspension(run_transaction, mentor):
     return lambda: run_transaction(suspend_mentor, mentor.user.id)
 
 

@@ -7,7 +7,7 @@ import pytest
 from dev.factories.deadlines import create_deadline, create_system_deadline
 from dev.fakes.push_gateway import RecordingPushGateway
 from rota.clock import ATHENS
-from rota.deadlines.jobs import JOBS
+from rota.reminders.jobs import JOBS
 
 DUE_AT = datetime(2027, 5, 20, 18, tzinfo=ATHENS)
 

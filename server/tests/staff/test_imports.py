@@ -10,11 +10,11 @@ from rota.clock import get_now
 from rota.imports.tables import MAX_FILE_BYTES
 from rota.staff import import_queue
 from rota.staff.forms import MAX_FILE_COUNT
+from rota.staff.import_files import get_imports_directory
 from rota.staff.import_queue import (
     MAX_ATTEMPTS,
     MAX_FILE_AGE,
     discard_expired_imports,
-    get_imports_directory,
     run_queued_imports,
 )
 

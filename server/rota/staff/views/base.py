@@ -10,7 +10,7 @@ from starlette.exceptions import HTTPException
 from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
 
-from rota.mail.rendering import format_athens_time
+from rota.clock import format_athens_time
 from rota.staff.audit import log_action
 from rota.staff.context import begin_transaction
 from rota.staff.exports import build_csv_response

@@ -7,9 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import Request
 from starlette.responses import Response
 
-from rota.clock import get_now
+from rota.clock import format_athens_time, get_now
 from rota.deadlines.models import Deadline
-from rota.mail.rendering import format_athens_time
 from rota.staff.audit import log_action
 from rota.staff.context import begin_transaction
 from rota.staff.forms import DeadlineForm

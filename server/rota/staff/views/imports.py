@@ -12,7 +12,8 @@ from starlette.responses import RedirectResponse, Response
 from rota.staff.audit import log_action
 from rota.staff.context import begin_transaction, get_console_resources, render_page
 from rota.staff.forms import UploadForm
-from rota.staff.import_queue import UNDECIDED_STATUSES, delete_import_files, get_import_directory
+from rota.staff.import_files import delete_import_files, get_import_directory
+from rota.staff.import_queue import UNDECIDED_STATUSES
 from rota.staff.models import CatalogueImport, ImportStatus, StaffAction
 from rota.staff.views.base import StaffView, Tabs
 from rota.uploads import save_upload

@@ -6,7 +6,7 @@ from sqlalchemy.orm import selectinload
 from starlette.requests import Request
 from starlette.responses import Response
 
-from rota.mail.rendering import format_athens_time
+from rota.clock import format_athens_time
 from rota.reports import service
 from rota.reports.models import Report
 from rota.staff.audit import log_action

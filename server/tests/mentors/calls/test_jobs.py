@@ -3,8 +3,8 @@ import asyncio
 import pytest
 from sqlalchemy import select, update
 
+from rota.bookings.jobs import cancel_refunded_bookings, close_due_bookings
 from rota.bookings.models import Booking
-from rota.calls.jobs import cancel_refunded_bookings, close_due_bookings
 from rota.clock import get_now
 from rota.entitlements.models import Entitlement, Revocation
 

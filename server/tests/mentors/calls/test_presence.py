@@ -4,8 +4,9 @@ import pytest
 from pydantic import SecretStr
 from sqlalchemy import select, update
 
+from rota.bookings.jobs import close_due_bookings
 from rota.bookings.models import Booking
-from rota.calls.jobs import close_due_bookings, delete_closed_rooms
+from rota.calls.jobs import delete_closed_rooms
 from rota.calls.models import Room
 from rota.clock import get_now
 from rota.entitlements.models import Entitlement
