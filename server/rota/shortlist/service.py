@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, func, select, update
+from sqlalchemy import ARRAY, Uuid, bindparam, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rota.catalogue.models import Programme
@@ -13,7 +13,11 @@ from rota.shortlist.schemas import MAX_SHORTLIST_LENGTH
 from rota.users.service import lock_user
 
 IS_OWN_ENTRY = ShortlistEntry.user_id == bindparam("owner_id")
-ORDERED_IDS = bindparam("ordered_ids", type_=ARRAY(Uuid))
+NEW_POSITIONS = (
+    func.unnest(bindparam("ordered_ids", type_=ARRAY(Uuid)))
+    .table_valued("programme_id", with_ordinality="position")
+    .render_derived()
+)
 
 # The entry of a deactivated programme is kept, and reappears if an import reactivates it.
 SELECT_PROGRAMME_IDS = (
@@ -30,8 +34,8 @@ DELETE_ENTRY = delete(ShortlistEntry).where(
 )
 UPDATE_POSITIONS = (
     update(ShortlistEntry)
-    .where(IS_OWN_ENTRY, ShortlistEntry.programme_id == any_(ORDERED_IDS))
-    .values(position=func.array_position(ORDERED_IDS, ShortlistEntry.programme_id))
+    .where(IS_OWN_ENTRY, ShortlistEntry.programme_id == NEW_POSITIONS.c.programme_id)
+    .values(position=NEW_POSITIONS.c.position)
     .execution_options(synchronize_session=False)
 )
 
