@@ -6,6 +6,7 @@ from sqlalchemy import text
 
 from benchmarks.harness import wait_until
 from dev.factories.catalogue import create_programme
+from rota.catalogue import loading
 from rota.catalogue.service import get_catalogue
 from rota.errors import NotFoundError
 
@@ -41,6 +42,16 @@ async def test_commit_during_load_is_read_completely(resources, session):
     await session.commit()
 
     assert [len(programme.cutoffs) for programme in (await reader).programmes] == [1, 1]
+
+
+async def test_programmes_of_every_batch_have_their_own_cutoffs(session, monkeypatch):
+    monkeypatch.setattr(loading, "PROGRAMME_BATCH_SIZE", 2)
+    for external_id, score in (("c", 13000), ("a", 11000), ("b", 12000)):
+        await create_programme(session, external_id=external_id, cutoffs={2026: score})
+
+    programmes = (await get_catalogue(session)).programmes
+
+    assert [programme.get_cutoff_score() for programme in programmes] == [11000, 12000, 13000]
 
 
 async def test_get_programme_rejects_unknown_id(session):
