@@ -1,11 +1,12 @@
 import { callApi } from '../support/server';
 import { FULL_PAGE, test } from './fixtures';
 
-async function findLongestName(type) {
+async function findLongestName(type, language) {
   const { programmes } = await callApi('GET', '/catalogue');
   return programmes
     .filter((programme) => programme.type === type)
-    .toSorted((first, second) => second.name.length - first.name.length)[0].name;
+    .map(({ name, nameEn }) => (language === 'en' && nameEn) || name)
+    .toSorted((first, second) => second.length - first.length)[0];
 }
 
 async function addToCompare(app, ministryCodes) {
@@ -44,12 +45,12 @@ test('explore and compare without a pass', async ({ app, capture, t }) => {
   await capture('compare-two', app.getButton(t('compare.withPass')), FULL_PAGE);
 });
 
-test('programmes and compare with a pass', async ({ app, capture, t }) => {
+test('programmes and compare with a pass', async ({ app, locale: language, capture, t }) => {
   await app.signInAs('pass_holder');
   await app.openTab('Explore');
   for (const type of ['department', 'masters', 'vocational_institute']) {
-    const name = await findLongestName(type);
-    await app.searchFor(name.slice(0, 80));
+    const name = await findLongestName(type, language);
+    await app.searchFor(name.split(' ').slice(0, 7).join(' '));
     await app.getByTestId('programme-card').filter({ hasText: name }).first().click();
     await capture(`programme-longest-${type}`, app.getText(t('about.title')), FULL_PAGE);
     await app.goBack();

@@ -3,6 +3,8 @@ import { getLatestCutoff } from './cutoffs.js';
 import { computeAverage, MAX_GRADE, resolveLanguageChoices } from './grades.js';
 import { classifyLikelihood, LIKELIHOODS } from './likelihood.js';
 
+export const OTHER_EXAM_FIELD = { status: 'otherExamField', points: null };
+
 function listFailedMinimums(programme, grades) {
   return Object.entries(programme.minimumGrades?.bySubject ?? {})
     .filter(([subject, minimum]) => grades[subject] < minimum)
@@ -24,7 +26,7 @@ function assessProgramme(programme, weights, grades, margins) {
 }
 
 /**
- * Assesses every department that admits from the grade sheet's exam field.
+ * Assesses every department that has weights.
  * Returns a map by programme id, which is empty until the field's four grades are entered.
  */
 export function assessProgrammes(programmes, gradeSheet, margins) {
@@ -34,9 +36,12 @@ export function assessProgrammes(programmes, gradeSheet, margins) {
 
   const grades = { ...resolveLanguageChoices(gradeSheet.grades), average };
   for (const programme of programmes) {
-    const weights = programme.weights?.byExamField[gradeSheet.examField];
-    if (weights)
-      assessments.set(programme.id, assessProgramme(programme, weights, grades, margins));
+    if (!programme.weights) continue;
+    const weights = programme.weights.byExamField[gradeSheet.examField];
+    assessments.set(
+      programme.id,
+      weights ? assessProgramme(programme, weights, grades, margins) : OTHER_EXAM_FIELD,
+    );
   }
   return assessments;
 }

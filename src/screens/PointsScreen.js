@@ -18,7 +18,7 @@ import {
   Text,
 } from '../components/common';
 import { ProgrammeCard } from '../components/programme/ProgrammeCard';
-import { sortByFitAndReach } from '../domain/assessment';
+import { OTHER_EXAM_FIELD, sortByFitAndReach } from '../domain/assessment';
 import { filterProgrammes, findProgrammes } from '../domain/catalogue';
 import { computeAverage } from '../domain/grades';
 import { useAccount } from '../hooks/useAccount';
@@ -45,7 +45,10 @@ export function PointsScreen({ navigation }) {
   const grades = gradeSheet.data?.grades ?? {};
   const average = computeAverage({ examField, grades });
   const programmes = useMemo(() => {
-    const assessed = findProgrammes(catalogue.data, [...assessments.keys()]);
+    const assessed = findProgrammes(
+      catalogue.data,
+      [...assessments.keys()].filter((id) => assessments.get(id) !== OTHER_EXAM_FIELD),
+    );
     return sortByFitAndReach(
       filterProgrammes(assessed, { likelihood }, assessments),
       assessments,

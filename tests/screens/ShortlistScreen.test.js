@@ -36,3 +36,9 @@ it('escapes the display name in the PDF', async () => {
 
   expect(services.sharing.sharePdf.mock.calls[0][1]).toContain('&#60;img src=x&#62;');
 });
+
+it('marks a choice that does not admit from the pupil’s exam field', async () => {
+  await openShortlist();
+
+  expect(screen.getAllByTestId('shortlist-item')[1]).toHaveTextContent(/Other exam field/);
+});

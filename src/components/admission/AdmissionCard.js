@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { OTHER_EXAM_FIELD } from '../../domain/assessment';
 import { useAccount } from '../../hooks/useAccount';
 import { useAssessments } from '../../hooks/useGrades';
 import { useLocale } from '../../hooks/useLocale';
@@ -12,11 +13,10 @@ export function AdmissionCard({ programme }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { stage } = useAccount();
-  const assessments = useAssessments();
-  const assessment = assessments.get(programme.id);
+  const assessment = useAssessments().get(programme.id);
 
   if (!programme.weights) return null;
-  if (assessments.size === 0) {
+  if (!assessment) {
     return (
       stage === 'lyceum' && (
         <ListCard>
@@ -30,7 +30,8 @@ export function AdmissionCard({ programme }) {
       )
     );
   }
-  if (!assessment) return <Banner tone="warning" message={t('admission.otherExamField')} />;
+  if (assessment === OTHER_EXAM_FIELD)
+    return <Banner tone="warning" message={t('admission.otherExamField')} />;
 
   const weights = Object.entries(assessment.weights).map(
     ([subject, weight]) => `${t(`subjects.${subject}`)} ${weight}%`,

@@ -7,6 +7,7 @@ export const STATUS_TONES = {
   ambitious: 'danger',
   ineligible: 'danger',
   incomplete: 'muted',
+  otherExamField: 'muted',
   unknown: 'muted',
 };
 
