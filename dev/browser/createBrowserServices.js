@@ -65,6 +65,7 @@ export function createBrowserServices({ storage, callRoom: fakeCallRoom }, defau
     keepScreenAwake() {},
     openSettings: () => window.alert('A phone opens its settings here.'),
     sharing: {
+      deleteSharedFiles() {},
       shareText: async (text) => downloadFile('shared.txt', text),
       sharePdf: async (fileName, html) => downloadFile(`${fileName}.html`, html),
       shareJson: async (fileName, value) => downloadFile(fileName, JSON.stringify(value, null, 2)),

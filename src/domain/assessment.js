@@ -5,16 +5,20 @@ import { classifyLikelihood, LIKELIHOODS } from './likelihood.js';
 
 export const OTHER_EXAM_FIELD = { status: 'otherExamField', points: null };
 
-function listFailedMinimums(programme, grades) {
-  return Object.entries(programme.minimumGrades?.bySubject ?? {})
+function listFailedMinimums(minimums, grades) {
+  return Object.entries(minimums)
     .filter(([subject, minimum]) => grades[subject] < minimum)
     .map(([subject, minimum]) => ({ subject, minimum, grade: grades[subject] }));
 }
 
-function assessProgramme(programme, weights, grades, margins) {
+function assessProgramme(programme, examField, grades, margins) {
+  const weights = programme.weights.byExamField[examField];
+  if (!weights) return OTHER_EXAM_FIELD;
+
   const points = computeAdmissionPoints(grades, weights);
   const cutoff = getLatestCutoff(programme);
-  const failedMinimums = listFailedMinimums(programme, grades);
+  const minimums = programme.minimumGrades?.bySubject ?? {};
+  const failedMinimums = listFailedMinimums(minimums, grades);
   const missingSubjects = Object.keys(weights).filter((subject) => grades[subject] === undefined);
 
   let status = 'unknown';
@@ -22,7 +26,17 @@ function assessProgramme(programme, weights, grades, margins) {
   else if (missingSubjects.length > 0) status = 'incomplete';
   else if (cutoff && margins) status = classifyLikelihood(points, cutoff.score, margins);
 
-  return { status, points, cutoff, failedMinimums, missingSubjects, grades, weights };
+  return {
+    status,
+    points,
+    cutoff,
+    failedMinimums,
+    missingSubjects,
+    examField,
+    grades,
+    weights,
+    minimums,
+  };
 }
 
 /**
@@ -36,43 +50,54 @@ export function assessProgrammes(programmes, gradeSheet, margins) {
 
   const grades = { ...resolveLanguageChoices(gradeSheet.grades), average };
   for (const programme of programmes) {
-    if (!programme.weights) continue;
-    const weights = programme.weights.byExamField[gradeSheet.examField];
-    assessments.set(
-      programme.id,
-      weights ? assessProgramme(programme, weights, grades, margins) : OTHER_EXAM_FIELD,
-    );
+    if (programme.weights)
+      assessments.set(
+        programme.id,
+        assessProgramme(programme, gradeSheet.examField, grades, margins),
+      );
   }
   return assessments;
 }
 
-/** Returns the lowest grade, in steps of 0.1, that yields `points` when given to all `subjects`. */
-function solveGrade(subjects, { grades, weights }, points) {
-  let missingTenthsOfPoints = points * 10;
-  let solvedWeight = 0;
-  for (const [subject, weight] of Object.entries(weights)) {
-    if (subjects.includes(subject)) solvedWeight += weight;
-    else missingTenthsOfPoints -= convertToHundredths(grades[subject]) * weight;
+function isAdmitted({ cutoff, examField, weights, minimums }, grades) {
+  return (
+    computeAdmissionPoints(grades, weights) >= cutoff.score &&
+    listFailedMinimums(minimums, { ...grades, average: computeAverage({ examField, grades }) })
+      .length === 0
+  );
+}
+
+/** Returns the lowest grade in all of `subjects`, in steps of 0.1, that admits; or null if none does. */
+function solveGrade(subjects, assessment) {
+  const grades = { ...assessment.grades };
+  let lowestGrade = null;
+  for (let tenths = MAX_GRADE * 10; tenths >= 0; tenths -= 1) {
+    for (const subject of subjects) grades[subject] = tenths / 10;
+    if (!isAdmitted(assessment, grades)) break;
+    lowestGrade = tenths / 10;
   }
-  return Math.ceil(missingTenthsOfPoints / (solvedWeight * 10)) / 10;
+  return lowestGrade;
 }
 
 /**
- * Finds what would reach the last cut-off: `{subject, grade}` for the subject that needs the
- * smallest increase or, if no single subject suffices, `{subject: null, grade}` for all subjects.
- * Returns null if the points already reach it, or if no grade does.
+ * Finds what would reach the last cut-off and every minimum: `{subject, grade}` for the subject
+ * that needs the smallest increase or, if no single subject suffices, `{subject: null, grade}` for
+ * all subjects. Returns null if the grades already reach them, or if no grade does.
  */
 export function findRequiredGrade(assessment) {
   const { points, cutoff, grades, weights } = assessment;
-  if (points === null || !cutoff || points >= cutoff.score) return null;
+  if (points === null || !cutoff || isAdmitted(assessment, grades)) return null;
 
   const subjects = Object.keys(weights);
   const getIncrease = ({ subject, grade }) => convertToHundredths(grade - grades[subject]);
-  const singleSubjectOptions = subjects
-    .map((subject) => ({ subject, grade: solveGrade([subject], assessment, cutoff.score) }))
+  const [singleSubjectOption] = subjects
+    .map((subject) => ({ subject, grade: solveGrade([subject], assessment) }))
+    .filter(({ grade }) => grade !== null)
     .sort((first, second) => getIncrease(first) - getIncrease(second));
-  const uniformOption = { subject: null, grade: solveGrade(subjects, assessment, cutoff.score) };
-  return [...singleSubjectOptions, uniformOption].find(({ grade }) => grade <= MAX_GRADE) ?? null;
+  if (singleSubjectOption) return singleSubjectOption;
+
+  const uniformGrade = solveGrade(subjects, assessment);
+  return uniformGrade === null ? null : { subject: null, grade: uniformGrade };
 }
 
 /**

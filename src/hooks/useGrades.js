@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { getGrades } from '../api/shortlist';
 import { assessProgrammes } from '../domain/assessment';
+import { useAccount } from './useAccount';
 import { useCatalogue } from './useCatalogue';
 import { useAccountScope } from './useScope';
 import { useQueryWithPendingWrites } from './useWriteQueue';
@@ -14,15 +15,16 @@ export function useGrades() {
   };
 }
 
-/** Returns the user's points and likelihood by programme id; empty until grades are entered. */
+/** Returns a pupil's points and likelihood by programme id; empty until grades are entered. */
 export function useAssessments() {
+  const isPupil = useAccount().stage === 'lyceum';
   const catalogue = useCatalogue().data;
   const gradeSheet = useGrades().data;
   return useMemo(
     () =>
-      catalogue && gradeSheet
+      isPupil && catalogue && gradeSheet
         ? assessProgrammes(catalogue.programmes, gradeSheet, catalogue.margins)
         : new Map(),
-    [catalogue, gradeSheet],
+    [isPupil, catalogue, gradeSheet],
   );
 }

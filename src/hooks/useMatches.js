@@ -29,6 +29,10 @@ export function useMatches(stage) {
 /** Returns the user's `match` with `programme` if it is visible, and whether a purchase hides it. */
 export function useMatch(programme) {
   const { data } = useMatches(programme.type === 'masters' ? 'graduate' : 'lyceum');
-  const match = data?.items.find(({ programmeId }) => programmeId === programme.id);
+  // Home caches the list of the account's stage, so that one is also available offline.
+  const ownStageData = useMatches(useAccount().stage).data;
+  const findMatch = (matches) =>
+    matches?.items.find(({ programmeId }) => programmeId === programme.id);
+  const match = findMatch(data) ?? findMatch(ownStageData);
   return { match, isLocked: !match && programme.studyField !== null && data?.lockedCount > 0 };
 }

@@ -53,7 +53,12 @@ export function AccountNavigator() {
         <Stack.Screen name="MentorBooking" component={MentorBookingScreen} />
         <Stack.Screen name="MentorHome" component={MentorHomeScreen} />
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-        <Stack.Screen name="Points" component={PointsScreen} />
+        {/* A full-screen back swipe would compete with the grade bars. */}
+        <Stack.Screen
+          name="Points"
+          component={PointsScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Programme" component={ProgrammeScreen} />
         <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />

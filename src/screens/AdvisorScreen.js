@@ -18,7 +18,6 @@ export function AdvisorScreen({ navigation, route }) {
   const { history, status, turn, isStreaming, sendQuestion, retryTurn } = useAdvisor();
   const { hasSeenNotice, acceptNotice } = useAdvisorNotice();
   const helpSheet = useToggle();
-  const draft = route.params?.draft;
   useRefetchOnFocus();
 
   /** Returns the props of the banner that says why no question can be sent, or null. */
@@ -37,11 +36,6 @@ export function AdvisorScreen({ navigation, route }) {
       message: t('errors.quota'),
       actions: [{ label: t('store.open'), onPress: () => navigation.navigate('Store') }],
     };
-  }
-
-  function submitQuestion(question) {
-    sendQuestion(question);
-    navigation.setParams({ draft: undefined });
   }
 
   const blockingBanner = getBlockingBanner();
@@ -86,11 +80,11 @@ export function AdvisorScreen({ navigation, route }) {
           )}
           {hasSeenNotice && (
             <Composer
-              key={draft?.programmeId}
-              draft={draft}
+              key={route.params?.requestedAt}
+              draft={route.params?.draft}
               isDisabled={blockingBanner !== null || status !== 'open' || !history.data}
               isStreaming={isStreaming}
-              onSend={submitQuestion}
+              onSend={sendQuestion}
             />
           )}
         </View>

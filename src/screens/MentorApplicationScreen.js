@@ -1,5 +1,6 @@
 import { Banner, EmptyState, QueryView, Screen, Text } from '../components/common';
 import { ApplicationForm } from '../components/mentors/ApplicationForm';
+import { DeleteReviewButton } from '../components/reviews/DeleteReviewButton';
 import { useLocale } from '../hooks/useLocale';
 import { useMentorProfile } from '../hooks/useMentor';
 
@@ -13,7 +14,7 @@ export function MentorApplicationScreen({ navigation }) {
   const { t } = useLocale();
   const profile = useMentorProfile();
 
-  function renderApplication({ application }) {
+  function renderApplication({ application, review }) {
     if (!application || application.status === 'rejected') {
       return (
         <>
@@ -34,12 +35,17 @@ export function MentorApplicationScreen({ navigation }) {
       onPress: () => navigation.replace('MentorHome'),
     };
     return (
-      <EmptyState
-        {...STATUS_APPEARANCES[status]}
-        title={t(`application.${status}.title`)}
-        message={t(`application.${status}.message`)}
-        action={action}
-      />
+      <>
+        <EmptyState
+          {...STATUS_APPEARANCES[status]}
+          title={t(`application.${status}.title`)}
+          message={t(`application.${status}.message`)}
+          action={action}
+        />
+        {status === 'suspended' && review && (
+          <DeleteReviewButton programmeId={application.programmeId} />
+        )}
+      </>
     );
   }
 

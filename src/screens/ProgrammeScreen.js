@@ -44,7 +44,10 @@ export function ProgrammeScreen({ navigation, route }) {
       name: getProgrammeName(programme),
       provider: describeProvider(programme),
     });
-    navigation.popTo('Tabs', { screen: 'Advisor', params: { draft: { text, programmeId } } });
+    navigation.popTo('Tabs', {
+      screen: 'Advisor',
+      params: { draft: { text, programmeId }, requestedAt: Date.now() },
+    });
   }
 
   return (

@@ -2,25 +2,16 @@ import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { DiscardGuard } from '../components/app/DiscardGuard';
-import {
-  ActionSheet,
-  Button,
-  FormGroup,
-  FormTextField,
-  IconText,
-  Screen,
-} from '../components/common';
+import { Button, FormGroup, FormTextField, IconText, Screen } from '../components/common';
+import { DeleteReviewButton } from '../components/reviews/DeleteReviewButton';
 import { StarInput } from '../components/reviews/Stars';
 import { useLocale } from '../hooks/useLocale';
-import { useDeleteReview, useSaveReview } from '../hooks/useReviews';
-import { useToggle } from '../hooks/useToggle';
+import { useSaveReview } from '../hooks/useReviews';
 
 export function ReviewEditorScreen({ route }) {
   const { programmeId, review } = route.params;
   const { t } = useLocale();
   const saving = useSaveReview();
-  const deletion = useDeleteReview();
-  const deletionSheet = useToggle();
   const [isFinished, setIsFinished] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: review ?? { rating: null, body: '' },
@@ -58,23 +49,7 @@ export function ReviewEditorScreen({ route }) {
         onPress={handleSubmit(publishReview)}
       />
       {review && (
-        <Button
-          variant="danger"
-          icon="trash-outline"
-          label={t('reviews.delete')}
-          onPress={deletionSheet.open}
-        />
-      )}
-      {deletionSheet.isOpen && (
-        <ActionSheet
-          title={t('reviews.delete')}
-          message={t('reviews.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          action={deletion}
-          argument={programmeId}
-          onSuccess={() => setIsFinished(true)}
-          onClose={deletionSheet.close}
-        />
+        <DeleteReviewButton programmeId={programmeId} onDeleted={() => setIsFinished(true)} />
       )}
       <DiscardGuard isDirty={formState.isDirty} isFinished={isFinished} />
     </Screen>

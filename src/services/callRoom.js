@@ -2,6 +2,7 @@ import { AppError } from '../domain/errors';
 import { openPeerLink } from './peerLink';
 
 const REJOIN_DELAY_MS = 2000;
+const JOIN_TIMEOUT_MS = 8000;
 const FINAL_ERROR_CODES = ['call_not_found', 'call_replaced', 'calls_unavailable'];
 
 /** `status` is connecting, denied, waiting, connected, reconnecting, ended or failed. */
@@ -32,7 +33,13 @@ function joinRoom(webrtc, { socket, roomId, onChange }) {
     onChange(state);
   }
 
-  const sendJoin = () => socket.sendFrame({ type: 'call.join', roomId });
+  function sendJoin() {
+    clearTimeout(rejoinTimer);
+    // An unanswered join means a half-open socket, as after a change from Wi-Fi to mobile data.
+    if (socket.sendFrame({ type: 'call.join', roomId }))
+      rejoinTimer = setTimeout(socket.scheduleReconnect, JOIN_TIMEOUT_MS);
+  }
+
   const sendSignal = (id, data) =>
     socket.sendFrame({ type: 'call.signal', negotiationId: id, data });
   const announceCamera = () =>
@@ -78,6 +85,7 @@ function joinRoom(webrtc, { socket, roomId, onChange }) {
     'auth.ok': sendJoin,
     'socket.closed': () => closeLink({ status: 'reconnecting' }),
     'call.joined': (frame) => {
+      clearTimeout(rejoinTimer);
       joinedFrame = frame;
     },
     'call.peer': (frame) => {

@@ -11,6 +11,7 @@ export async function openAccountScope({ services, authStore }, session) {
 
   async function closeSession({ removedKeyPrefix, hasExpired }) {
     storage.close();
+    services.sharing.deleteSharedFiles();
     await storage.removeByPrefix(removedKeyPrefix);
     if (authStore.getState().session === session) authStore.setState({ session: null, hasExpired });
   }

@@ -25,9 +25,10 @@ export async function openWriteQueue({ storage, http, queryClient, createId }) {
     try {
       await send(http, write.payload);
       // A response that is in flight predates the write.
-      const loadedQueries = { queryKey: [resource], predicate: ({ state }) => Boolean(state.data) };
-      await queryClient.cancelQueries(loadedQueries);
-      queryClient.setQueriesData(loadedQueries, (data) => apply(data, write.payload));
+      const queryKey = [resource];
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueriesData({ queryKey }, (data) => data && apply(data, write.payload));
+      queryClient.invalidateQueries({ queryKey, predicate: ({ state }) => !state.data });
     } catch (error) {
       if (!isRejection(error)) throw error;
       rejections.push({ ...write, code: error.code });

@@ -56,3 +56,12 @@ it('requires a grade in every subject when no single subject suffices', () => {
 it('requires no grade at the cut-off', () => {
   expect(findRequiredGrade(assessGrades(17.68))).toBeNull();
 });
+
+it('requires a grade that also reaches the minimum average', () => {
+  const programme = {
+    ...INFORMATICS,
+    cutoffs: [{ year: 2026, category: 'gel_general', score: 12100 }],
+  };
+
+  expect(findRequiredGrade(assessGrades(12, {}, programme)).grade).toBe(13.6);
+});

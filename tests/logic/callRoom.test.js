@@ -5,6 +5,8 @@ const ICE_CONFIGURATION = {
   iceTransportPolicy: 'relay',
 };
 
+jest.useFakeTimers();
+
 async function joinRoom({ isDenied } = {}) {
   const call = { track: { enabled: true, stop: jest.fn() }, sentTypes: [] };
   call.getUserMedia = jest.fn(() =>
@@ -15,6 +17,7 @@ async function joinRoom({ isDenied } = {}) {
   call.RTCPeerConnection = jest.fn(() => ({ addEventListener() {}, close() {} }));
   const socket = {
     sendFrame: ({ type }) => call.sentTypes.push(type),
+    scheduleReconnect: () => call.sentTypes.push('reconnect'),
     subscribe(listener) {
       call.emitFrame = listener;
     },
@@ -25,7 +28,7 @@ async function joinRoom({ isDenied } = {}) {
     roomId: 'room-1',
     onChange: (state) => (call.state = state),
   });
-  await new Promise(setImmediate);
+  await jest.advanceTimersByTimeAsync(0);
   return call;
 }
 
@@ -72,4 +75,12 @@ it('stops the microphone when the server ends the call', async () => {
   call.emitFrame({ type: 'call.ended', reason: 'finished' });
 
   expect(call.track.stop).toHaveBeenCalledTimes(1);
+});
+
+it('replaces a socket that does not answer a join', async () => {
+  const call = await joinRoom();
+
+  await jest.advanceTimersByTimeAsync(8000);
+
+  expect(call.sentTypes).toEqual(['call.join', 'reconnect']);
 });

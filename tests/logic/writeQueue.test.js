@@ -1,3 +1,5 @@
+import { QueryObserver } from '@tanstack/react-query';
+
 import { createHttpClient } from '../../src/api/client';
 import { openQueryClient } from '../../src/store/queryCache';
 import { createAccountStorage } from '../../src/store/accountStorage';
@@ -82,4 +84,16 @@ it('opens a cache and a queue stored in format version 1', async () => {
   await queue.sendPendingWrites();
 
   expect(queryClient.getQueryData(['deadlines']).items).toMatchObject([DEADLINE]);
+});
+
+it('reloads a query whose first response predates a write', async () => {
+  const { queue, queryClient } = await startQueue({ 'PUT /grades': null });
+  const staleResponse = new Promise((resolve) => setTimeout(resolve, 100, { examField: 1 }));
+  const queryFn = jest.fn().mockReturnValueOnce(staleResponse).mockResolvedValue({ examField: 2 });
+  new QueryObserver(queryClient, { queryKey: ['grades'], queryFn }).subscribe(() => {});
+
+  queue.enqueueWrite('saveGrades', { examField: 2 });
+  await jest.advanceTimersByTimeAsync(200);
+
+  expect(queryClient.getQueryData(['grades'])).toEqual({ examField: 2 });
 });

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBooking } from '../support/records';
 import { advanceTime, pressButton, renderApp } from '../support/renderApp';

@@ -42,6 +42,10 @@ export const MEDICINE = buildProgramme({
   examFields: [3],
   studyField: '0912',
   scores: [18400, 18500],
+  weights: {
+    year: 2026,
+    byExamField: { 3: { greek_language: 25, biology: 25, physics: 25, chemistry: 25 } },
+  },
 });
 export const ACADEMY = buildProgramme({ name: 'Ακαδημία', city: null, durationYears: null });
 export const MASTERS = buildProgramme({

@@ -44,7 +44,12 @@ export async function renderApp({
     push: createFakePush(() => outcomes?.push ?? 'unavailable'),
     callRoom: createFakeCallRoom(() => outcomes?.call ?? 'connected'),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
-    sharing: { shareText: jest.fn(), sharePdf: jest.fn(), shareJson: jest.fn() },
+    sharing: {
+      shareText: jest.fn(),
+      sharePdf: jest.fn(),
+      shareJson: jest.fn(),
+      deleteSharedFiles: jest.fn(),
+    },
     DatePicker: () => null,
     getDeviceLanguage: () => 'en',
     keepScreenAwake: jest.fn(),

@@ -9,14 +9,18 @@ import { ProgressBar, Row, Stack, Text, TextField } from '../common';
 
 const DRAG_THRESHOLD = 10;
 
-/** A grade that is typed, or dragged along its bar. `onChange` gets null for empty or invalid text. */
+function isInvalidGrade(text) {
+  return text.trim() !== '' && parseGrade(text) === null;
+}
+
+/** A grade that is typed, or dragged along its bar. `onChange` gets null for empty text. */
 export function GradeRow({ subject, grade, onChange }) {
   const { t, formatGrade } = useLocale();
   const [draft, setDraft] = useState(null);
   const [barWidth, setBarWidth] = useState(1);
   const label = t(`subjects.${subject}`);
   const text = draft ?? (grade === undefined ? '' : formatGrade(grade));
-  const isInvalid = text.trim() !== '' && parseGrade(text) === null;
+  const isInvalid = isInvalidGrade(text);
   const getGradeAt = (x) =>
     Math.round(Math.min(Math.max(x / barWidth, 0), 1) * MAX_GRADE * 10) / 10;
 
@@ -25,15 +29,15 @@ export function GradeRow({ subject, grade, onChange }) {
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     onUpdate: ({ x }) => setDraft(formatGrade(getGradeAt(x))),
-    onDeactivate: ({ x }) => {
+    onDeactivate: ({ x, canceled }) => {
       setDraft(null);
-      onChange(getGradeAt(x));
+      if (!canceled) onChange(getGradeAt(x));
     },
   });
 
   function changeText(newText) {
     setDraft(newText);
-    onChange(parseGrade(newText));
+    if (!isInvalidGrade(newText)) onChange(parseGrade(newText));
   }
 
   return (

@@ -1,8 +1,16 @@
+import { DAY_MS } from '../../domain/athensTime';
 import { computeCountdown } from '../../domain/countdown';
 import { useAccount } from '../../hooks/useAccount';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
 import { HeroFigure, Row, Stack, Text } from '../common';
+
+const EXAM_PERIOD_MS = 30 * DAY_MS;
+
+function getExamPhase(examStart, now) {
+  if (!examStart) return 'unknown';
+  return now - Date.parse(examStart.dueAt) < EXAM_PERIOD_MS ? 'started' : 'finished';
+}
 
 /** The time left to the exam start among `deadlines`. `isDetailed` centres it and adds the hours. */
 export function Countdown({ deadlines, isDetailed }) {
@@ -19,7 +27,7 @@ export function Countdown({ deadlines, isDetailed }) {
           {t('countdown.exams', { year: examYear })}
         </Text>
         <Text variant="heading" color="onHeader">
-          {deadlines ? t(examStart ? 'countdown.started' : 'countdown.unknown') : '…'}
+          {deadlines ? t(`countdown.${getExamPhase(examStart, now)}`) : '…'}
         </Text>
       </Stack>
     );

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { formatTimeLeft } from '../../domain/countdown';
 import { useAction } from '../../hooks/useAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useScope';
@@ -40,6 +41,7 @@ export function CallRoomView({ peerName, endsAt, state, controls }) {
   const isRemoteVideoVisible = status === 'connected' && isRemoteCameraOn;
 
   useEffect(() => keepScreenAwake(), [keepScreenAwake]);
+  useAnnouncement(t(`call.status.${status}`));
   usePreventRemove(true, leaveSheet.open);
 
   return (
@@ -71,7 +73,7 @@ export function CallRoomView({ peerName, endsAt, state, controls }) {
             />
           )}
         </Row>
-        <Stack grow gap="lg" align="center" justify="center" aria-live="polite">
+        <Stack grow gap="lg" align="center" justify="center">
           {!isRemoteVideoVisible && <Avatar name={peerName} isLarge />}
           {!isRemoteVideoVisible && (
             <Text variant="heading" color="onHeader" align="center">

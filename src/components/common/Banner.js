@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADII, SPACING } from '../../styles/theme';
 import { useTheme } from '../../styles/themeContext';
 import { Button } from './Button';
@@ -16,11 +17,9 @@ export function Banner({
   actions,
 }) {
   const backgroundColor = useTheme().colors[`${tone}Surface`];
+  useAnnouncement(tone === 'danger' && [title, message].join(' '));
   return (
-    <Stack
-      aria-live="polite"
-      style={[styles.banner, actions && styles.withActions, { backgroundColor }]}
-    >
+    <Stack style={[styles.banner, actions && styles.withActions, { backgroundColor }]}>
       <IconText icon={icon} iconColor={tone} variant={title ? 'captionStrong' : 'caption'}>
         {title ?? message}
       </IconText>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { FONTS, RADII, SPACING } from '../../styles/theme';
 import { createStyleHook, useTheme } from '../../styles/themeContext';
 import { Icon } from './Icon';
@@ -9,6 +10,7 @@ import { Text } from './Text';
 
 /** The label above a form control, and its error or hint below. */
 export function FormGroup({ label, hint, error, children }) {
+  useAnnouncement(error);
   return (
     <Stack gap="sm">
       {label && <Text variant="bodyStrong">{label}</Text>}

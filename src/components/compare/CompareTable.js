@@ -38,7 +38,7 @@ export function ColumnMarker({ index }) {
 }
 
 export function CompareTable({ programmes }) {
-  const { t } = useLocale();
+  const { t, getProgrammeName, describeProvider } = useLocale();
   const navigation = useNavigation();
   const { hasPass } = useEntitlements();
   const assessments = useAssessments();
@@ -56,7 +56,13 @@ export function CompareTable({ programmes }) {
         </Text>
         <Cells gap="sm" align="stretch">
           {programmes.map((programme, index) => (
-            <Row key={programme.id} grow={!isVertical} align="flex-start" accessible>
+            <Row
+              key={programme.id}
+              grow={!isVertical}
+              align="flex-start"
+              accessible
+              accessibilityHint={`${getProgrammeName(programme)}, ${describeProvider(programme)}`}
+            >
               {isVertical && <ColumnMarker index={index} />}
               <Stack grow>
                 <Cell

@@ -17,7 +17,7 @@ function AccountSwitchRow({ name, title, disabled, ...rowProps }) {
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value && !disabled}
           disabled={disabled}
           trackColor={{ false: colors.inputOutline, true: colors.link }}

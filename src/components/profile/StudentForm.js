@@ -2,8 +2,14 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { getAthensDay } from '../../domain/athensTime';
 import { STAGES } from '../../domain/matches';
-import { computeExamYear, LYCEUM_YEARS, UNIVERSITY_YEARS } from '../../domain/schoolYear';
+import {
+  computeExamYear,
+  listExamYears,
+  LYCEUM_YEARS,
+  UNIVERSITY_YEARS,
+} from '../../domain/schoolYear';
 import { useAccount, useUpdateAccount } from '../../hooks/useAccount';
+import { useGrades } from '../../hooks/useGrades';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
 import { listExamFieldOptions } from '../../i18n/examFieldOptions';
@@ -60,6 +66,7 @@ export function StudentForm({ submitLabel, onSaved, renderGuard }) {
   const { t } = useLocale();
   const today = getAthensDay(useNow());
   const { displayName, stage, schoolYear, examField, examYear, ageConfirmed } = useAccount();
+  const gradeSheet = useGrades();
   const update = useUpdateAccount(['matches', 'deadlines']);
   const savedAnswers = stage
     ? { stage, schoolYear, examField, examYear }
@@ -77,7 +84,11 @@ export function StudentForm({ submitLabel, onSaved, renderGuard }) {
   }
 
   async function saveAnswers(answers) {
-    if (await update.run(answers)) onSaved();
+    if (!(await update.run(answers))) return;
+    if (answers.examField !== examField && gradeSheet.data?.examField) {
+      gradeSheet.saveGrades({ ...gradeSheet.data, examField: answers.examField });
+    }
+    onSaved();
   }
 
   return (
@@ -126,9 +137,10 @@ export function StudentForm({ submitLabel, onSaved, renderGuard }) {
             control={control}
             name="examYear"
             label={t('onboarding.examYear')}
-            options={LYCEUM_YEARS.map((year) => computeExamYear(year, today))
-              .reverse()
-              .map((value) => ({ value, label: String(value) }))}
+            options={listExamYears(today, examYear).map((value) => ({
+              value,
+              label: String(value),
+            }))}
           />
           <FormGroup label={t('onboarding.examField')}>
             <OptionList

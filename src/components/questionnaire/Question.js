@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocale } from '../../hooks/useLocale';
 import { useStyles } from '../../styles/QuestionnaireStyles';
 import { Card, Icon, Stack, Text } from '../common';
@@ -13,10 +13,7 @@ export function Question({ item, answer, onAnswer }) {
   const styles = useStyles();
   const { t } = useLocale();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(item.text);
-  }, [item.text]);
+  useAnnouncement(item.text);
 
   return (
     <Stack gap="lg">
