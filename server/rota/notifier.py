@@ -36,7 +36,7 @@ class Notifier:
         self._callbacks: defaultdict[str, list[Callable[[], None]]] = defaultdict(list)
 
     @contextmanager
-    def subscribe(self, topic: str, callback: Callable[[], None]) -> Iterator[None]:
+    def subscribe_to_topic(self, topic: str, callback: Callable[[], None]) -> Iterator[None]:
         self._callbacks[topic].append(callback)
         try:
             yield

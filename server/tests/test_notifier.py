@@ -13,7 +13,7 @@ APPLICATION_NAME = "notifier_under_test"
 @contextmanager
 def subscribe_event(notifier, topic):
     event = asyncio.Event()
-    with notifier.subscribe(topic, event.set):
+    with notifier.subscribe_to_topic(topic, event.set):
         yield event
 
 
@@ -86,7 +86,10 @@ async def test_a_failing_subscriber_does_not_affect_the_next_one(notifier, sessi
     def raise_error():
         raise ValueError("The subscriber failed.")
 
-    with notifier.subscribe("room:1", raise_error), subscribe_event(notifier, "room:1") as called:
+    with (
+        notifier.subscribe_to_topic("room:1", raise_error),
+        subscribe_event(notifier, "room:1") as called,
+    ):
         await publish_topic(session, "room:1")
         await wait_for_delivery(notifier, session)
 

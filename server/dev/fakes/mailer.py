@@ -9,7 +9,7 @@ class RecordingMailer:
         self.sent: list[Mail] = []
         self.error: ApiError | None = None
 
-    async def send(self, mail: Mail) -> None:
+    async def send_mail(self, mail: Mail) -> None:
         if self.error:
             raise self.error
         self.sent.append(mail)

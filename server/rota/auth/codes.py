@@ -45,7 +45,7 @@ async def send_code(
     context = {"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES}
     mail = render_mail(email, "sign_in_code", language, context)
     try:
-        await resources.integrations.mailer.send(mail)
+        await resources.integrations.mailer.send_mail(mail)
     except UnavailableError:
         # Retries during an SMTP outage must not lock the address out once the outage is over.
         async with resources.session_factory.begin() as session:

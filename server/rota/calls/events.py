@@ -42,7 +42,7 @@ async def relay_updates(connection: SocketConnection, join: Join) -> None:
     resources = connection.resources
     announced_peer = None
     room_changed = asyncio.Event()
-    with resources.notifier.subscribe(get_booking_topic(join.room_id), room_changed.set):
+    with resources.notifier.subscribe_to_topic(get_booking_topic(join.room_id), room_changed.set):
         while True:
             room_changed.clear()
             update = await consume_update_with_retry(resources.session_factory, join)

@@ -30,7 +30,7 @@ class Mail:
 
 
 class Mailer(Protocol):
-    async def send(self, mail: Mail) -> None:
+    async def send_mail(self, mail: Mail) -> None:
         """Raise UnavailableError if a retry can succeed, and InvalidInputError if it cannot."""
 
 
@@ -58,7 +58,7 @@ class SmtpMailer:
         self._url = url
         self._sender = sender
 
-    async def send(self, mail: Mail) -> None:
+    async def send_mail(self, mail: Mail) -> None:
         if "=?" in mail.recipient:
             # The header parser would decode the word, and so deliver to another address.
             raise InvalidInputError("email_rejected", "The recipient contains a MIME encoded word.")

@@ -34,7 +34,7 @@ def queue_mail(
 async def attempt_send(mailer: Mailer, mail: Mail) -> bool:
     """Return whether `mail` is finished: sent or permanently rejected."""
     try:
-        await mailer.send(mail)
+        await mailer.send_mail(mail)
     except UnavailableError:
         return False
     except InvalidInputError:

@@ -20,7 +20,7 @@ MAIL = Mail("pupil@example.com", "Ο κωδικός σου", "Γράψε 123456"
 
 
 async def send_mail(url, mail=MAIL):
-    await SmtpMailer(AnyUrl(url), "Ρότα <rota@example.com>").send(mail)
+    await SmtpMailer(AnyUrl(url), "Ρότα <rota@example.com>").send_mail(mail)
 
 
 @pytest.fixture
