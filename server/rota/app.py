@@ -9,6 +9,7 @@ from rota.account.router import router as account_router
 from rota.advisor.router import router as advisor_router
 from rota.auth.router import router as auth_router
 from rota.bookings.router import router as bookings_router
+from rota.cache_control import DefaultNoStoreMiddleware
 from rota.careers.router import router as careers_router
 from rota.catalogue.router import router as catalogue_router
 from rota.config import Settings
@@ -90,6 +91,7 @@ def create_app(
     )
     app.state.resources = resources
     add_error_handlers(app)
+    app.add_middleware(DefaultNoStoreMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     mount_staff_console(app, resources)
