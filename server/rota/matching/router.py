@@ -18,7 +18,7 @@ async def list_matches(
 ) -> Response:
     """`stage` defaults to the user's. Locked matches are counted and never sent."""
     body = serialize_ranking(await get_visible_ranking(session, user, stage))
-    headers = {"Cache-Control": "no-store", "Vary": "Accept-Encoding"}
+    headers = {"Vary": "Accept-Encoding"}
     if "gzip" in request.headers.get("Accept-Encoding", ""):
         body = gzip.compress(body, compresslevel=1)
         headers["Content-Encoding"] = "gzip"
