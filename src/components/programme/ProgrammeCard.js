@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { useLocale } from '../../hooks/useLocale';
 import { AdmissionFigures } from '../admission/AdmissionFigures';
@@ -6,7 +7,14 @@ import { Card, Row, Stack, Text } from '../common';
 import { MatchReasons } from './MatchReasons';
 import { ScoreRing } from './ScoreRing';
 
-export function ProgrammeCard({ programme, score, reasons, assessment, children }) {
+// Memoized, so that a keystroke in Explore does not render the unchanged rows again.
+export const ProgrammeCard = memo(function ProgrammeCard({
+  programme,
+  score,
+  reasons,
+  assessment,
+  children,
+}) {
   const { t, getProgrammeName, describeProvider } = useLocale();
   const navigation = useNavigation();
   const listYear = programme.vocational && t('programme.listYear', { year: programme.sourceYear });
@@ -30,4 +38,4 @@ export function ProgrammeCard({ programme, score, reasons, assessment, children 
       {children}
     </Card>
   );
-}
+});
