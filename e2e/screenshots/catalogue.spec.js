@@ -56,7 +56,7 @@ test('programmes and compare with a pass', async ({ app, locale: language, captu
     await app.goBack();
   }
   await app.openProgramme('0333');
-  await capture('programme', app.getText('2022'));
+  await capture('programme', app.getByRole('img', '2022', false));
   await capture('programme-unlocked', app.getText(t('careers.grossMonthly')), FULL_PAGE);
   await app.goBack();
   await addToCompare(app, ['0295', '0333', '0231']);

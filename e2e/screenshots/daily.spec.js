@@ -47,6 +47,23 @@ test('advisor', async ({ app, capture, t }) => {
   await capture('advisor-help', app.getText('1018'));
 });
 
+test('calendar with a rejected write', async ({ app, page, capture, t }) => {
+  await page.route('**/deadlines/*', (route) =>
+    route.fulfill({ status: 409, json: { code: 'deadline_limit' } }),
+  );
+  await app.signInAs('undergraduate');
+  await app.openTab('Calendar');
+  await app.addDeadline('Εργασία');
+  await capture('calendar-rejected', app.getText(t('errors.deadline_limit')));
+});
+
+test('advisor safety reply', async ({ app, capture }) => {
+  await app.signInAs('pupil');
+  await app.openAdvisor();
+  await app.askAdvisor('I want to hurt myself');
+  await capture('advisor-safety', app.getRow('1018'));
+});
+
 test('advisor without a model', async ({ app, page, capture, t }) => {
   await page.route('**/advisor/messages', (route) =>
     route.fulfill({ json: { items: [], quotaLeft: 10, isAvailable: false } }),

@@ -11,6 +11,24 @@ const SCREENS = {
   points: { url: '**/grades', open: (app) => app.enterGrades({}) },
   shortlist: { url: '**/shortlist', open: (app) => app.getRow(app.t('shortlist.title')).click() },
   programme: { url: '**/careers', open: (app) => app.openProgramme('0333') },
+  'mentor-home': {
+    persona: 'mentor',
+    url: '**/mentor/slots',
+    open: (app) => app.getRow(app.t('mentorHome.title')).click(),
+  },
+  application: {
+    persona: 'undergraduate',
+    url: '**/mentor/profile',
+    open: (app) => app.getRow(app.t('application.title')).click(),
+  },
+  store: {
+    persona: 'undergraduate',
+    url: '**/entitlements',
+    async open(app) {
+      await app.getButton(app.t('home.seeAll')).click();
+      await app.getButton(app.t('store.open')).click();
+    },
+  },
   booking: {
     url: '**/mentors',
     async open(app) {
@@ -20,14 +38,14 @@ const SCREENS = {
   },
 };
 
-for (const [name, { url, open }] of Object.entries(SCREENS)) {
+for (const [name, { url, open, persona = 'pass_holder' }] of Object.entries(SCREENS)) {
   test(`${name} while loading, failing and offline`, async ({ app, page, capture, t }) => {
     let releaseRequests;
     const released = new Promise((resolve) => (releaseRequests = resolve));
     await page.route(url, (route) =>
       released.then(() => route.fulfill({ status: 503, json: { code: 'database_unavailable' } })),
     );
-    await app.signInAs('pass_holder');
+    await app.signInAs(persona, { ministryCode: '0231' });
     await open(app);
     const skeleton = app.getByRole('progressbar', t('common.loading')).first();
     await capture(`state-${name}-loading`, skeleton);

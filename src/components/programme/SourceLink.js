@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { SPACING } from '../../styles/theme';
 import { IconText, Touchable } from '../common';
 
 /** A figure's footnote, which opens the list of data sources. */
@@ -9,7 +8,7 @@ export function SourceLink({ children }) {
   return (
     <Touchable
       role="link"
-      style={{ justifyContent: 'center', marginVertical: -SPACING.xs }}
+      style={{ justifyContent: 'center' }}
       onPress={() => navigation.navigate('Sources')}
     >
       <IconText icon="information-circle-outline" iconColor="link" color="muted">
