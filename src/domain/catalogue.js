@@ -33,14 +33,13 @@ function getAlphabeticalKey(text) {
     .replace(/^[a-z]/, '\uffff$&');
 }
 
-const SORT_KEYS = {
-  name: (programme) => getAlphabeticalKey(programme.name),
-  cutoff: (programme) => -(getLatestCutoff(programme)?.score ?? -1),
-};
-
 /** @param {'name' | 'cutoff'} order Cut-offs sort from highest to lowest. */
-export function sortProgrammes(programmes, order) {
-  return sortByKey(programmes, SORT_KEYS[order]);
+export function sortProgrammes(programmes, order, getName) {
+  return sortByKey(programmes, (programme) =>
+    order === 'name'
+      ? getAlphabeticalKey(getName(programme))
+      : -(getLatestCutoff(programme)?.score ?? -1),
+  );
 }
 
 export function listCities(programmes) {

@@ -3,6 +3,7 @@ import { useDeferredValue, useEffect, useMemo } from 'react';
 import { sortProgrammes } from '../domain/catalogue';
 import { memoize } from '../domain/memoize';
 import { createSearch } from '../domain/search';
+import { useLocale } from './useLocale';
 
 const getSearch = memoize(createSearch, new WeakMap());
 
@@ -12,10 +13,16 @@ const getSearch = memoize(createSearch, new WeakMap());
  * @param {'relevance' | 'name' | 'cutoff'} order Without a query, relevance sorts by name.
  */
 export function useProgrammeSearch(catalogue, query, order = 'relevance') {
+  const { getProgrammeName } = useLocale();
   const deferredQuery = useDeferredValue(query.trim());
   const sortedProgrammes = useMemo(
-    () => sortProgrammes(catalogue?.programmes ?? [], order === 'relevance' ? 'name' : order),
-    [catalogue, order],
+    () =>
+      sortProgrammes(
+        catalogue?.programmes ?? [],
+        order === 'relevance' ? 'name' : order,
+        getProgrammeName,
+      ),
+    [catalogue, order, getProgrammeName],
   );
 
   // The index is built after the screen is shown and before the first keystroke.

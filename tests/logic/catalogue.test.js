@@ -2,7 +2,7 @@ import { filterProgrammes, sortProgrammes } from '../../src/domain/catalogue';
 import { ACADEMY, CATALOGUE, INFORMATICS, MASTERS, MEDICINE } from '../support/records';
 
 it('sorts Greek names before Latin ones', () => {
-  expect(sortProgrammes(CATALOGUE.programmes, 'name')).toEqual([
+  expect(sortProgrammes(CATALOGUE.programmes, 'name', ({ name }) => name)).toEqual([
     ACADEMY,
     MEDICINE,
     INFORMATICS,
