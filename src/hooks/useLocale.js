@@ -6,19 +6,26 @@ import { useAppScope } from './useScope';
 
 const getLocale = memoize((language) => {
   const { t } = createI18n(language);
+  const { formatNumber } = FORMATTERS[language];
+  const getProgrammeName = ({ name, nameEn }) => (language === 'en' && nameEn) || name;
+  const describeProvider = ({ type, institutionShort, city }) =>
+    [type !== 'department' && t(`programme.type.${type}`), institutionShort, city]
+      .filter(Boolean)
+      .join(' · ');
+
   return {
     t,
     language,
     ...FORMATTERS[language],
-    describeError: ({ code }) => t([`errors.${code}`, 'errors.unknown']),
-    getProgrammeName: ({ name, nameEn }) => (language === 'en' && nameEn) || name,
+    getProgrammeName,
     getDeadlineTitle: ({ title, titleEn }) => (language === 'en' && titleEn) || title,
-    describeDuration: (years) =>
-      t('programme.years', { count: years, years: FORMATTERS[language].formatNumber(years) }),
-    describeProvider: ({ type, institutionShort, city }) =>
-      [type !== 'department' && t(`programme.type.${type}`), institutionShort, city]
-        .filter(Boolean)
-        .join(' · '),
+    getPayGroupName: ({ groupName, iscoCode }) => groupName?.[language] ?? `ISCO ${iscoCode}`,
+    describeError: ({ code }) => t([`errors.${code}`, 'errors.unknown']),
+    describeProvider,
+    describeProgramme: (programme) =>
+      `${getProgrammeName(programme)}, ${describeProvider(programme)}`,
+    describeCutoff: ({ year, score }) => `${t('cutoffs.ofYear', { year })}: ${formatNumber(score)}`,
+    describeDuration: (years) => t('programme.years', { count: years, years: formatNumber(years) }),
   };
 });
 

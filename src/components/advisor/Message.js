@@ -15,7 +15,7 @@ import { Helplines } from './Helplines';
 const COLLAPSED_CARD_COUNT = 2;
 
 function AttachedProgrammes({ programmeIds }) {
-  const { t, formatNumber } = useLocale();
+  const { t, describeCutoff } = useLocale();
   const programmes = findProgrammes(useCatalogue().data, programmeIds);
   const expansion = useToggle();
   const shownProgrammes = expansion.isOpen ? programmes : programmes.slice(0, COLLAPSED_CARD_COUNT);
@@ -32,11 +32,7 @@ function AttachedProgrammes({ programmeIds }) {
             icon="school-outline"
             programme={programme}
           >
-            {cutoff && (
-              <Text variant="captionStrong">
-                {t('cutoffs.ofYear', { year: cutoff.year })}: {formatNumber(cutoff.score)}
-              </Text>
-            )}
+            {cutoff && <Text variant="captionStrong">{describeCutoff(cutoff)}</Text>}
           </ProgrammeRow>
         );
       })}

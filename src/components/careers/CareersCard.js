@@ -13,7 +13,7 @@ function groupByPay(careers) {
 }
 
 function GroupPay({ pay }) {
-  const { t, language, formatEuros } = useLocale();
+  const { t, formatEuros, getPayGroupName } = useLocale();
   if (!pay)
     return (
       <Text variant="caption" color="muted">
@@ -33,7 +33,7 @@ function GroupPay({ pay }) {
       )}
       <Text variant="caption" color="muted">
         {t('careers.payMeasure', {
-          group: pay.groupName?.[language] ?? `ISCO ${pay.iscoCode}`,
+          group: getPayGroupName(pay),
           source: pay.source,
           year: pay.year,
         })}

@@ -86,7 +86,7 @@ export function CityCell({ programme }) {
 }
 
 export function SalaryCell({ programme }) {
-  const { t, language, formatEuros } = useLocale();
+  const { t, formatEuros, getPayGroupName } = useLocale();
   const { data } = useCareers(programme.id);
   if (!data) return <CellValue note={t('compare.notLoaded')} />;
   const pay = data.typicalPay;
@@ -94,7 +94,7 @@ export function SalaryCell({ programme }) {
   return (
     <CellValue
       value={formatEuros(pay.median)}
-      note={`${pay.groupName?.[language] ?? `ISCO ${pay.iscoCode}`}, ${pay.source} ${pay.year}`}
+      note={`${getPayGroupName(pay)}, ${pay.source} ${pay.year}`}
     />
   );
 }

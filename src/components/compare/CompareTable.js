@@ -38,7 +38,7 @@ export function ColumnMarker({ index }) {
 }
 
 export function CompareTable({ programmes }) {
-  const { t, getProgrammeName, describeProvider } = useLocale();
+  const { t, describeProgramme } = useLocale();
   const navigation = useNavigation();
   const { hasPass } = useEntitlements();
   const assessments = useAssessments();
@@ -61,7 +61,7 @@ export function CompareTable({ programmes }) {
               grow={!isVertical}
               align="flex-start"
               accessible
-              accessibilityHint={`${getProgrammeName(programme)}, ${describeProvider(programme)}`}
+              accessibilityHint={describeProgramme(programme)}
             >
               {isVertical && <ColumnMarker index={index} />}
               <Stack grow>

@@ -8,7 +8,7 @@ import { IconButton } from '../common';
 
 /** The share and shortlist buttons of Programme detail's header. */
 export function ProgrammeActions({ programme }) {
-  const { t, formatNumber, getProgrammeName, describeProvider } = useLocale();
+  const { t, describeCutoff, getProgrammeName, describeProvider } = useLocale();
   const { sharing, haptics } = useServices();
   const { showSuccess } = useToast();
   const shortlist = useShortlist();
@@ -16,8 +16,7 @@ export function ProgrammeActions({ programme }) {
 
   const share = useAction(() => {
     const cutoff = getLatestCutoff(programme);
-    const cutoffLine =
-      cutoff && `${t('cutoffs.ofYear', { year: cutoff.year })}: ${formatNumber(cutoff.score)}`;
+    const cutoffLine = cutoff && describeCutoff(cutoff);
     const lines = [
       getProgrammeName(programme),
       describeProvider(programme),

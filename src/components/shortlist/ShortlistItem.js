@@ -9,8 +9,8 @@ import { ProgrammeRow } from '../programme/ProgrammeRow';
 
 export function ShortlistItem({ programme, assessment, index, itemCount, onMove, onRemove }) {
   const styles = useStyles();
-  const { t, getProgrammeName, describeProvider } = useLocale();
-  const name = `${getProgrammeName(programme)}, ${describeProvider(programme)}`;
+  const { t, describeProgramme } = useLocale();
+  const name = describeProgramme(programme);
 
   function moveTo(newIndex) {
     onMove(index, newIndex);
