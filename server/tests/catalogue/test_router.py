@@ -6,11 +6,11 @@ from rota.imports.service import import_catalogue
 
 @pytest.fixture
 def add_programme(session):
-    async def add(**overrides):
+    async def commit_programme(**overrides):
         await create_programme(session, **overrides)
         await session.commit()
 
-    return add
+    return commit_programme
 
 
 async def fetch_programmes(client):

@@ -8,11 +8,11 @@ from rota.gamification.service import award_xp
 
 @pytest.fixture
 def commit_award(resources):
-    async def commit(client, kind, action_id):
+    async def commit_xp_event(client, kind, action_id):
         async with resources.session_factory.begin() as session:
             await award_xp(session, client.user.id, kind, action_id)
 
-    return commit
+    return commit_xp_event
 
 
 async def get_xp(client):

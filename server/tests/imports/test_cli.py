@@ -9,7 +9,7 @@ from rota.cli import app
 
 @pytest.fixture
 def run_command(resources):
-    async def run(*arguments, database_url=str(resources.settings.database_url)):
+    async def invoke_command(*arguments, database_url=str(resources.settings.database_url)):
         return await asyncio.to_thread(
             CliRunner().invoke,
             app,
@@ -17,7 +17,7 @@ def run_command(resources):
             env={"DATABASE_URL": database_url},
         )
 
-    return run
+    return invoke_command
 
 
 async def test_running_server_serves_import(run_command, write_departments, fetch_programmes):

@@ -11,20 +11,20 @@ EARNINGS_HEADER = "isco_code,statistic,gross_monthly_eur,source_year"
 
 @pytest.fixture
 def import_weights(medicine, run_import, write_csv):
-    async def run(weights, year=2026):
+    async def import_weight_rows(weights, year=2026):
         rows = [f"0295,{year},3,{subject},{percent}" for subject, percent in weights.items()]
         await run_import(write_csv("ministry_code,year,exam_field,subject,weight_percent", *rows))
 
-    return run
+    return import_weight_rows
 
 
 @pytest.fixture
 def import_labour(run_import, write_csv, session):
-    async def run(*lines):
+    async def import_csv_lines(*lines):
         await run_import(write_csv(*lines))
         return (await get_catalogue(session)).labour
 
-    return run
+    return import_csv_lines
 
 
 async def test_corrected_cutoff_replaces_stored_one(medicine, run_import, write_csv, fetch_scores):

@@ -28,10 +28,10 @@ def build_sheet(*rows, year=2025, school_type="ΓΕΛ-ΗΜΕΡΗΣΙΑ"):
 
 @pytest.fixture
 def import_sheet(run_import, write_workbook):
-    async def run(*rows, **title_parts):
+    async def import_workbook_rows(*rows, **title_parts):
         return await run_import(write_workbook(build_sheet(*rows, **title_parts)))
 
-    return run
+    return import_workbook_rows
 
 
 async def test_cutoff_is_score_of_last_admitted(medicine, import_sheet, fetch_programmes):
